@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { idField, idsField, longTextField } from '../fields';
+import type { ConditionEntry } from '../records/types';
+import { Refusal } from '../refusal';
+import { correctionBar, standingWithout } from '../standing';
+import { CONDITIONS } from '../vocabulary';
+import { checkNotArchived, observeCondition, undoEntry } from './asset-writes';
+import { defineCommand } from './define';
+import type { Work } from './work';
+
+export const conditionField = z.enum(CONDITIONS, 'Choose a condition.');
+export const conditionFields = z.object({ condition: conditionField, note: longTextField.optional() });
+
+export const setCondition = defineCommand({
+  summary: "Record an asset's condition as seen, even where it is unchanged",
+  route: 'POST /circuits/:circuitId/assets/:assetId/conditions',
+  creates: true,
+  audience: 'inspector',
+  input: conditionFields.extend({ assetId: idField, seenEntryId: idField.optional() }),
+  run(work, { assetId, condition, note, seenEntryId }): ConditionEntry {
+    const asset = checkNotArchived(work.require('asset', assetId));
+    return observeCondition(work, asset, { to: condition, cause: 'manual', note }, seenEntryId);
+  },
+});
+
+export const checkAsset = defineCommand({
+  summary: 'Record "checked, no change"',
+  route: 'POST /circuits/:circuitId/assets/:assetId/checks',
+  creates: true,
+  audience: 'inspector',
+  input: z.object({ assetId: idField, note: longTextField.optional() }),
+  run(work, { assetId, note }): ConditionEntry {
+    return observeCondition(work, checkNotArchived(work.require('asset', assetId)), {
+      to: null,
+      cause: 'check',
+      note,
+    });
+  },
+});
+
+function correctEntry(work: Work, entryId: string, note?: string): ConditionEntry {
+  const mistake = work.require('conditionEntry', entryId, 'entryIds');
+  const entries = work.records.related('entriesOfAsset', mistake.assetId);
+  const bar = correctionBar(mistake, entries);
+  const standing = standingWithout(entries, entryId);
+  if (bar || !standing)
+    throw new Refusal('cannot_correct', bar ?? 'This asset has no other entry to fall back on.');
+  return undoEntry(work, work.require('asset', mistake.assetId), mistake, standing, note);
+}
+
+export const correctEntries = defineCommand({
+  summary: 'Undo mistaken condition entries, each by a further entry that names it',
+  route: 'POST /circuits/:circuitId/corrections',
+  creates: true,
+  audience: 'inspector',
+  input: z.object({ entryIds: idsField.min(1, 'Name at least one entry.'), note: longTextField.optional() }),
+  run: (work, { entryIds, note }) => ({
+    items: Array.from(new Set(entryIds), (id) => correctEntry(work, id, note)),
+  }),
+});
