@@ -36,4 +36,5 @@ export * from './records/types';
 export * from './refusal';
 export * from './standing';
 export * from './text';
+export * from './typed-number';
 export * from './vocabulary';

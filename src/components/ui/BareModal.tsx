@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { ThemeScope } from './ThemeScope';
+
+export interface ModalLayerProps {
+  /** What a screen reader calls it. */
+  label: string;
+  /** Escape, or Android's Back. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the window while it is mounted. Unlike a portal, it keeps its parent's React context and holds the focus. */
+export function BareModal({ label, onRequestClose, children }: ModalLayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      <ThemeScope>{children}</ThemeScope>
+    </Modal>
+  );
+}
