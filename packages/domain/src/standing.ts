@@ -58,20 +58,18 @@ export function inRecordedOrder<Event extends { revision: number }>(events: read
   return [...events].sort((a, b) => a.revision - b.revision);
 }
 
-/** The standing of one asset had its mistaken entries, and `mistakeId` too, never been made. */
-export function standingWithout(entries: readonly ConditionEntry[], mistakeId: string): Standing | undefined {
+/** One asset's standing after each of its entries, had its mistaken ones, and `mistakeId` too, never been made. */
+export function standingsOver(entries: readonly ConditionEntry[], mistakeId?: string): Standing[] {
   const mistakes = new Set([mistakeId, ...entries.map(({ corrects }) => corrects)]);
-  const [first, ...rest] = inRecordedOrder(entries).filter(
-    ({ id, corrects }) => !corrects && !mistakes.has(id),
-  );
-  // An entry that did not apply when it arrived stays so, and counts only as a check.
-  return (
-    first &&
-    rest.reduce(
-      (standing, entry) => standingAfter(standing, entry.superseded ? { ...entry, to: null } : entry),
-      firstStanding(first),
-    )
-  );
+  const standings: Standing[] = [];
+  for (const entry of inRecordedOrder(entries)) {
+    if (entry.corrects || mistakes.has(entry.id)) continue;
+    const last = standings.at(-1);
+    // An entry that did not apply when it arrived stays so, and counts only as a check.
+    const observation = entry.superseded ? { ...entry, to: null } : entry;
+    standings.push(last ? standingAfter(last, observation) : firstStanding(observation));
+  }
+  return standings;
 }
 
 /** Why this entry cannot be corrected, or null where it can. `entries` are all of its asset's. */

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idField, idsField, longTextField } from '../fields';
 import type { ConditionEntry } from '../records/types';
 import { Refusal } from '../refusal';
-import { correctionBar, standingWithout } from '../standing';
+import { correctionBar, standingsOver } from '../standing';
 import { CONDITIONS } from '../vocabulary';
 import { checkNotArchived, observeCondition, undoEntry } from './asset-writes';
 import { defineCommand } from './define';
@@ -42,7 +42,7 @@ function correctEntry(work: Work, entryId: string, note?: string): ConditionEntr
   const mistake = work.require('conditionEntry', entryId, 'entryIds');
   const entries = work.records.related('entriesOfAsset', mistake.assetId);
   const bar = correctionBar(mistake, entries);
-  const standing = standingWithout(entries, entryId);
+  const standing = standingsOver(entries, entryId).at(-1);
   if (bar || !standing)
     throw new Refusal('cannot_correct', bar ?? 'This asset has no other entry to fall back on.');
   return undoEntry(work, work.require('asset', mistake.assetId), mistake, standing, note);

@@ -82,7 +82,7 @@ export class Draft implements Records {
       for (const record of under) {
         const current = touched.has(record.id) ? unplaced.get(record.id) : record;
         if (current) kept.push(current);
-        if (current !== record) unplaced.delete(record.id);
+        unplaced.delete(record.id);
       }
       list = kept.concat(Array.from(unplaced.values()));
       this.merged.set(entity, known.set(name, list));
