@@ -28,6 +28,15 @@ export type Condition = (typeof CONDITIONS)[number];
 /** Higher is worse. */
 export const CONDITION_RANK: Record<Condition, number> = { good: 0, monitor: 1, poor: 2, failed: 3 };
 
+export const ASSET_SORT_LABELS = {
+  worst: 'Worst first',
+  lap: 'Lap order',
+  code: 'Code',
+  nearest: 'Nearest to me',
+};
+export const ASSET_SORTS = keysOf(ASSET_SORT_LABELS);
+export type AssetSort = (typeof ASSET_SORTS)[number];
+
 export type ConditionCause = 'created' | 'manual' | 'check' | 'finding' | 'repair' | 'import';
 
 export const SEVERITY_LABELS = { low: 'Low', medium: 'Medium', high: 'High', critical: 'Critical' };

@@ -65,6 +65,7 @@ export const moveAction = defineCommand({
       status: to,
       by: work.context.account.id,
       at: work.context.observedAt,
+      ...(work.context.now !== work.context.observedAt && { recordedAt: work.context.now }),
       ...(reason && { reason }),
     };
     const moved = work.update('action', action, {

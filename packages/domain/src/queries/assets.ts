@@ -1,9 +1,12 @@
+import { instantInZone, shiftDay } from '../calendar';
 import type { Records } from '../records/store';
-import type { Asset } from '../records/types';
-import { compareText, foldText, looseKey, naturalKey } from '../text';
-import type { AssetType, Condition } from '../vocabulary';
+import type { Asset, CalendarDay, LatLng, Timestamp } from '../records/types';
+import type { AssetSort, AssetType, Condition } from '../vocabulary';
+import { sortAssets } from './asset-order';
+import { searchAssets } from './asset-search';
+import { needsAttention, registerOf, type AssetRegister } from './register';
 
-/** An empty or absent list lets every value through. */
+/** An asset must pass every part. An empty or absent list lets every value through. */
 export interface AssetQuery {
   types?: readonly AssetType[];
   sectorIds?: readonly string[];
@@ -11,66 +14,110 @@ export interface AssetQuery {
   q?: string;
   /** Archived assets only. Otherwise they are left out. */
   archived?: boolean;
+  unplaced?: boolean;
+  needsAttention?: boolean;
+  hasOpenAction?: boolean;
+  /** Last checked before this, or never. */
+  uncheckedSince?: Timestamp;
+  /** Natural code order unless given. A search's best matches come first in any. */
+  sort?: AssetSort;
+  near?: LatLng | null;
 }
 
-/** Caches a value for as long as the record or list that it came from lives. Neither is ever changed in place. */
-export function cachedBy<Source extends object, Value>(
-  derive: (source: Source) => Value,
-): (source: Source) => Value {
-  const cache = new WeakMap<Source, Value>();
-  return (source) => {
-    let value = cache.get(source);
-    if (value === undefined) cache.set(source, (value = derive(source)));
-    return value;
+/** What each choice would list, with the query's other parts as they are. A value with no asset is absent. */
+export interface AssetCounts {
+  conditions: Map<Condition, number>;
+  types: Map<AssetType, number>;
+  sectorIds: Map<string, number>;
+  uncheckedSince: Map<Timestamp, number>;
+  archived: number;
+  unplaced: number;
+  needsAttention: number;
+  hasOpenAction: number;
+}
+
+/** The start of the last `days` calendar days, `today` being one of them. */
+export function startOfLastDays(days: number, today: CalendarDay, timeZone: string): Timestamp {
+  return instantInZone(shiftDay(today, 1 - days), '00:00', timeZone);
+}
+
+const isUncheckedSince = ({ lastCheckedAt }: Asset, since: Timestamp): boolean =>
+  lastCheckedAt === null || lastCheckedAt < since;
+
+/** One bit for each part of a query whose other choices can be counted. */
+const [CONDITION, TYPE, SECTOR, UNCHECKED, ARCHIVED] = [1, 2, 4, 8, 16];
+/** The switches only ever narrow the list, so an asset that misses one counts nowhere. */
+const SWITCH = 32;
+
+/** Tells which parts of the query an asset misses, as bits. Zero is a match. */
+function missFinder({ openActions }: AssetRegister, query: AssetQuery): (asset: Asset) => number {
+  const wanted = <Value>(values?: readonly Value[]) => (values?.length ? new Set(values) : null);
+  const conditions = wanted(query.conditions);
+  const types = wanted(query.types);
+  const sectorIds = wanted(query.sectorIds);
+  const { archived = false, unplaced, needsAttention: needy, hasOpenAction, uncheckedSince } = query;
+  return (asset) =>
+    (conditions && !conditions.has(asset.condition) ? CONDITION : 0) |
+    (types && !types.has(asset.type) ? TYPE : 0) |
+    (sectorIds && !sectorIds.has(asset.sectorId) ? SECTOR : 0) |
+    (uncheckedSince && !isUncheckedSince(asset, uncheckedSince) ? UNCHECKED : 0) |
+    ((asset.archivedAt !== null) !== archived ? ARCHIVED : 0) |
+    ((unplaced && asset.lat !== null) ||
+    (needy && !needsAttention(asset, openActions.has(asset.id))) ||
+    (hasOpenAction && !openActions.has(asset.id))
+      ? SWITCH
+      : 0);
+}
+
+function candidates(register: AssetRegister, { sort = 'code', near, q = '' }: AssetQuery): readonly Asset[] {
+  return searchAssets(sortAssets(register, sort, near), q);
+}
+
+export function listAssets(register: AssetRegister, query: AssetQuery): Asset[] {
+  const missesOf = missFinder(register, query);
+  return candidates(register, query).filter((asset) => missesOf(asset) === 0);
+}
+
+/** Lists today's register. */
+export function selectAssets(records: Records, query: AssetQuery): Asset[] {
+  return listAssets(registerOf(records), query);
+}
+
+function tally<Key>(counts: Map<Key, number>, key: Key): void {
+  counts.set(key, (counts.get(key) ?? 0) + 1);
+}
+
+/** `checkTimes` are the values of `uncheckedSince` to count. */
+export function countAssets(
+  register: AssetRegister,
+  query: AssetQuery,
+  checkTimes: readonly Timestamp[] = [],
+): AssetCounts {
+  const missesOf = missFinder(register, query);
+  const counts: AssetCounts = {
+    conditions: new Map(),
+    types: new Map(),
+    sectorIds: new Map(),
+    uncheckedSince: new Map(),
+    archived: 0,
+    unplaced: 0,
+    needsAttention: 0,
+    hasOpenAction: 0,
   };
-}
-
-export const codeOrderKey = cachedBy((asset: Asset) => naturalKey(asset.code));
-const searchKeys = cachedBy(({ code, notes }: Asset) => ({
-  code: foldText(code),
-  loose: looseKey(code),
-  notes: foldText(notes),
-}));
-
-const inCodeOrder = cachedBy((assets: readonly Asset[]): readonly Asset[] =>
-  assets
-    .map((asset) => ({ asset, key: codeOrderKey(asset) }))
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ asset }) => asset),
-);
-
-/** How well an asset answers the search: 0 is its very code, higher is looser, and null is no match. */
-export function searchRanker(q: string): (asset: Asset) => number | null {
-  const [text, loose] = [foldText(q), looseKey(q)];
-  return (asset) => {
-    const keys = searchKeys(asset);
-    if (keys.code === text) return 0;
-    if (loose && keys.loose === loose) return 1;
-    if (keys.code.includes(text) || (loose && keys.loose.includes(loose))) return 2;
-    return keys.notes.includes(text) ? 3 : null;
-  };
-}
-
-/** In natural code order, with a search's best matches first. */
-export function selectAssets(
-  records: Records,
-  { types, sectorIds, conditions, q, archived = false }: AssetQuery,
-): Asset[] {
-  const lets = <Value>(values: readonly Value[] | undefined, value: Value): boolean =>
-    !values?.length || values.includes(value);
-  const selected = inCodeOrder(records.all('asset')).filter(
-    (asset) =>
-      (asset.archivedAt !== null) === archived &&
-      lets(conditions, asset.condition) &&
-      lets(types, asset.type) &&
-      lets(sectorIds, asset.sectorId),
-  );
-  if (!q?.trim()) return selected;
-  const rankOf = searchRanker(q);
-  const byRank: Asset[][] = [];
-  for (const asset of selected) {
-    const rank = rankOf(asset);
-    if (rank !== null) (byRank[rank] ??= []).push(asset);
+  for (const asset of candidates(register, query)) {
+    const misses = missesOf(asset);
+    if ((misses & ~CONDITION) === 0) tally(counts.conditions, asset.condition);
+    if ((misses & ~TYPE) === 0) tally(counts.types, asset.type);
+    if ((misses & ~SECTOR) === 0) tally(counts.sectorIds, asset.sectorId);
+    if ((misses & ~ARCHIVED) === 0 && asset.archivedAt !== null) counts.archived++;
+    if ((misses & ~UNCHECKED) === 0) {
+      for (const since of checkTimes) if (isUncheckedSince(asset, since)) tally(counts.uncheckedSince, since);
+    }
+    if (misses !== 0) continue;
+    const hasOpenAction = register.openActions.has(asset.id);
+    if (hasOpenAction) counts.hasOpenAction++;
+    if (needsAttention(asset, hasOpenAction)) counts.needsAttention++;
+    if (asset.lat === null) counts.unplaced++;
   }
-  return byRank.flat();
+  return counts;
 }

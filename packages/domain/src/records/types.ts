@@ -148,6 +148,8 @@ export interface ActionStep {
   status: ActionStatus;
   by: string;
   at: Timestamp;
+  /** When the step was recorded, where that was later. */
+  recordedAt?: Timestamp;
   reason?: string;
 }
 

@@ -1,0 +1,23 @@
+import type { Asset } from '../records/types';
+import { foldText, looseKey } from '../text';
+import { inRanks } from './asset-order';
+import { cachedBy, cachedByLatest } from './cache';
+
+const searchKeys = cachedBy(({ code, notes }: Asset) => ({
+  code: foldText(code),
+  loose: looseKey(code),
+  notes: foldText(notes),
+}));
+
+/** The matches, best first: that very code, that code loosely, codes that hold the text, then notes that do. */
+export const searchAssets = cachedByLatest((assets: readonly Asset[], q: string): readonly Asset[] => {
+  const [text, loose] = [foldText(q), looseKey(q)];
+  if (!text) return assets;
+  return inRanks(assets, (asset) => {
+    const keys = searchKeys(asset);
+    if (keys.code === text) return 0;
+    if (loose && keys.loose === loose) return 1;
+    if (keys.code.includes(text) || (loose && keys.loose.includes(loose))) return 2;
+    return keys.notes.includes(text) ? 3 : null;
+  });
+});
