@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '../limits';
 import { lengthNotice, moveOutlineStart, reverseOutline, toOutline } from './outline';
-import { describePlace } from './place';
+import { describePlace, readCoordinates } from './place';
 import { metresBetween, planeAt, toLatLng, toLngLat } from './plane';
 import { sectorHolds, suggestSector } from './sectors';
 import { trackOf } from './track';
@@ -82,6 +82,15 @@ describe('locating a position', () => {
       }),
       SEEDED,
     );
+  });
+
+  test('typed metres read back as typed, inside corners too', () => {
+    for (let m = 1; m < 1000; m++) {
+      for (const side of ['left', 'right']) {
+        expect(track.locate(track.positionAt(m, side)).distanceM).toBeCloseTo(m, 0);
+      }
+    }
+    expect(track.locate(track.positionAt(200, 'left')).offsetM).toBeCloseTo(12, 1);
   });
 
   test('works across the 180th meridian', () => {
@@ -186,6 +195,21 @@ test('a place reads as sector, side and metres', () => {
   expect(describePlace({ name: 'T1' }, place)).toBe("T1 · driver's right · 1,412 m");
   expect(describePlace({ name: 'T1' }, place, { short: true })).toBe('T1 · right · 1,412 m');
   expect(describePlace({ name: 'T1' }, null)).toBe('T1');
+});
+
+test.each([
+  ['52.0786, -1.0169', { lat: 52.0786, lng: -1.0169 }],
+  [' (52.0786 \u22121.0169) ', { lat: 52.0786, lng: -1.0169 }],
+  ['52,0786; -1,0169', { lat: 52.0786, lng: -1.0169 }],
+  ['52,0786, -1,0169', { lat: 52.0786, lng: -1.0169 }],
+  ['52.0786,-1.0169', { lat: 52.0786, lng: -1.0169 }],
+  ['37.85° S, 144.97° E', { lat: -37.85, lng: 144.97 }],
+  ['52,07', null],
+  ['136.54, 34.84', null],
+  ['-37.85 S, 144.97 E', null],
+  ['Silverstone', null],
+])('the coordinates %j read as %j', (text, position) => {
+  expect(readCoordinates(text)).toEqual(position);
 });
 
 const OUTLINES = '../shared/data/outlines';

@@ -21,7 +21,10 @@ export interface Track {
   measuredM: number;
   /** Where two stretches of the lap are near the position, the sector decides between them. */
   locate(position: LatLng, sector?: LapRange | null): LapPosition;
-  /** With no side, the position is on the outline. */
+  /**
+   * With no side, the position is on the outline. With no offset it is trackside,
+   * or closer inside a corner, where trackside would be nearest to other metres than these.
+   */
   positionAt(distanceM: number, side?: Side, offsetM?: number): LatLng;
   /** The index of the outline's last point at or before a distance. */
   pointBefore(distanceM: number): number;
@@ -137,13 +140,25 @@ function buildTrack(outline: LngLat[], lengthM: number): Track {
     return low;
   }
 
-  function positionAt(distanceM: number, side?: Side, offsetM = TRACKSIDE_OFFSET_M): LatLng {
+  function beside(distanceM: number, leftM: number): LatLng {
     const { x, y, dx, dy, fromM } = segmentAt(pointBefore(distanceM));
     const footM = groundMetresTo(distanceM) - fromM;
-    const leftM = side === undefined ? 0 : side === 'left' ? offsetM : -offsetM;
     return roundPosition(
       plane.toPosition({ x: x + dx * footM - dy * leftM, y: y + dy * footM + dx * leftM }),
     );
+  }
+
+  function positionAt(distanceM: number, side?: Side, offsetM?: number): LatLng {
+    if (!side) return beside(distanceM, 0);
+    const sign = side === 'left' ? 1 : -1;
+    if (offsetM !== undefined) return beside(distanceM, sign * offsetM);
+    const startM = wrapDistance(distanceM, lengthM);
+    const here = { startM, endM: startM };
+    const readsBack = (position: LatLng): boolean =>
+      metresOutside(here, locate(position, here).distanceM, lengthM) < 0.5;
+    let outM = TRACKSIDE_OFFSET_M;
+    while (outM > 0.5 && !readsBack(beside(distanceM, sign * outM))) outM *= 0.75;
+    return beside(distanceM, sign * outM);
   }
 
   return { lengthM, measuredM, locate, positionAt, pointBefore };
