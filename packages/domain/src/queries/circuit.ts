@@ -10,7 +10,7 @@ export function sectorsInOrder(records: Records): Sector[] {
     .sort((a, b) => a.order - b.order || a.startM - b.startM || compareText(a.id, b.id));
 }
 
-const sectorKey = (name: string): string => foldText(name).replace(/\s+/g, '');
+export const sectorKey = (name: string): string => foldText(name).replace(/\s+/g, '');
 
 /** The sector in use that has this name, whatever its case, spacing or Unicode composition. */
 export function sectorNamed(records: Records, name: string): Sector | undefined {
