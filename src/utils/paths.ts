@@ -7,6 +7,9 @@ function withQuery(path: string, query: Query = {}): string {
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
+/** Unsent work of every circuit, those that the user has lost access to included. */
+export const WAITING_PATH = '/waiting';
+
 /** Every screen of one circuit. App paths are singular, so that they never meet the API's plural ones. */
 export function circuitPaths(circuitId: string) {
   const home = `/circuit/${circuitId}`;

@@ -19,10 +19,7 @@ export const deviceStorage: DeviceStorage = {
     await AsyncStorage.setItem(key, value);
   },
 
-  async remove(keys) {
-    // Android rejects an empty list.
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  },
+  remove: (keys) => AsyncStorage.multiRemove(keys),
 
   keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
 };

@@ -1,0 +1,9 @@
+/** The prefixes of all that is stored for one user. Nothing of theirs lies outside these. */
+export function storageKeys(userId: string) {
+  return {
+    outbox: `outbox/${userId}/`,
+    circuitList: `circuits/${userId}/`,
+    replicas: `replica/${userId}/`,
+    drafts: `draft/${userId}/`,
+  };
+}
