@@ -7,6 +7,10 @@ export interface Task<Args extends unknown[] = []> {
   busy: boolean;
 }
 
+export function toastFailure(error: unknown): void {
+  showToast(explainError(error), { failed: true });
+}
+
 /** The work behind a button. A second tap while it runs does nothing, and a failure shows as a toast. */
 export function useTask<Args extends unknown[] = []>(work: (...args: Args) => unknown): Task<Args> {
   const running = useRef(false);
@@ -19,7 +23,7 @@ export function useTask<Args extends unknown[] = []>(work: (...args: Args) => un
     try {
       await work(...args);
     } catch (error) {
-      showToast(explainError(error), { failed: true });
+      toastFailure(error);
     } finally {
       running.current = false;
       setBusy(false);

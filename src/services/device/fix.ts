@@ -34,10 +34,14 @@ export function describeAccuracy(accuracyM: number): string {
   return Number.isFinite(accuracyM) ? `±${groupDigits(Math.max(1, accuracyM))} m` : 'accuracy unknown';
 }
 
+export function isPrecise({ accuracyM }: Fix): boolean {
+  return accuracyM <= WIDEST_TRUSTED_M;
+}
+
 /** Why a fix must not be used without asking, or null when it may be. */
 export function doubtAbout(fix: Fix, now: number): string | null {
   if (now - fix.at > OLDEST_TRUSTED_MS) return 'Your last known position is over 30 seconds old.';
-  if (fix.accuracyM > WIDEST_TRUSTED_M) return `Your position is rough (${describeAccuracy(fix.accuracyM)}).`;
+  if (!isPrecise(fix)) return `Your position is rough (${describeAccuracy(fix.accuracyM)}).`;
   return null;
 }
 

@@ -2,12 +2,16 @@ import type { Records } from '../records/store';
 import type { Member, Sector } from '../records/types';
 import { compareText, foldText } from '../text';
 
+export function bySectorOrder(a: Sector, b: Sector): number {
+  return a.order - b.order || a.startM - b.startM || compareText(a.id, b.id);
+}
+
 /** The sectors in use, in the order that the Admin gave them. */
 export function sectorsInOrder(records: Records): Sector[] {
   return records
     .all('sector')
     .filter(({ archivedAt }) => !archivedAt)
-    .sort((a, b) => a.order - b.order || a.startM - b.startM || compareText(a.id, b.id));
+    .sort(bySectorOrder);
 }
 
 export const sectorKey = (name: string): string => foldText(name).replace(/\s+/g, '');

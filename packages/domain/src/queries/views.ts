@@ -1,6 +1,6 @@
 import { isOpenAction } from '../permissions';
 import type { Records } from '../records/store';
-import type { Circuit, RoutePoint, Walk } from '../records/types';
+import type { Circuit, RouteLeg, RoutePoint, Walk } from '../records/types';
 import { compareText } from '../text';
 import type { CheckResult, Role } from '../vocabulary';
 
@@ -26,12 +26,15 @@ export interface WalkView extends Walk {
   checklist: { walkId: string; sectorId: string; itemCode: string; result: CheckResult }[];
 }
 
+export function routeOfLegs(legs: readonly RouteLeg[]): RoutePoint[] {
+  return legs.flatMap(({ points }) => points).sort((a, b) => compareText(a.t, b.t));
+}
+
 export function walkView(records: Records, walk: Walk): WalkView {
-  const route = records.related('legsOfWalk', walk.id).flatMap(({ points }) => points);
   const checklist = records
     .related('checksOfWalk', walk.id)
     .flatMap(({ walkId, sectorId, results }) =>
       Object.entries(results).map(([itemCode, result]) => ({ walkId, sectorId, itemCode, result })),
     );
-  return { ...walk, route: route.sort((a, b) => compareText(a.t, b.t)), checklist };
+  return { ...walk, route: routeOfLegs(records.related('legsOfWalk', walk.id)), checklist };
 }

@@ -1,0 +1,39 @@
+import { INSPECTION_ITEMS } from '../checklist';
+import type { Records } from '../records/store';
+import type { Sector, SectorCheck, Walk } from '../records/types';
+import { bySectorOrder } from './circuit';
+
+export interface SectorProgress {
+  sector: Sector;
+  results: SectorCheck['results'];
+  /** The codes of the items with no answer. These are not passes. */
+  unanswered: string[];
+  failed: number;
+}
+
+/**
+ * A walk's checklist, sector by sector. A draft covers the sectors in use. A published walk is a record, so sectors that
+ * were archived since stay in it.
+ */
+export function walkProgress(records: Records, walk: Walk): SectorProgress[] {
+  const checks = new Map(records.related('checksOfWalk', walk.id).map((check) => [check.sectorId, check]));
+  const wasInUse = ({ archivedAt }: Sector): boolean =>
+    !archivedAt || (walk.publishedAt !== null && archivedAt > walk.publishedAt);
+  return records
+    .all('sector')
+    .filter((sector) => checks.has(sector.id) || wasInUse(sector))
+    .sort(bySectorOrder)
+    .map((sector) => {
+      const results = checks.get(sector.id)?.results ?? {};
+      return {
+        sector,
+        results,
+        unanswered: INSPECTION_ITEMS.map(({ code }) => code).filter((code) => !results[code]),
+        failed: Object.values(results).filter((result) => result === 'fail').length,
+      };
+    });
+}
+
+export function finishedSectors(progress: SectorProgress[]): number {
+  return progress.filter(({ unanswered }) => unanswered.length === 0).length;
+}
