@@ -1,5 +1,5 @@
 import type { output, ZodObject } from 'zod';
-import { mayInspect, mayManage } from '../permissions';
+import { mayInspect, mayManage, type Actor } from '../permissions';
 import type { Records } from '../records/store';
 import type { Change } from '../records/types';
 import { parseInput } from '../refusal';
@@ -32,6 +32,11 @@ export function defineCommand<Schema extends ZodObject, Answer>(
   return command;
 }
 
+export function checkAudience(audience: Command['audience'], actor: Actor): void {
+  if (audience === 'admin') refuseUnless(mayManage(actor), 'Only an Admin can do this.');
+  if (audience === 'inspector') refuseUnless(mayInspect(actor), 'Only an Admin or an Inspector can do this.');
+}
+
 /** Runs a command and leaves `records` as they are: the host stores the changes. Throws a `Refusal`. */
 export function runCommand<Schema extends ZodObject, Answer>(
   command: Command<Schema, Answer>,
@@ -40,12 +45,7 @@ export function runCommand<Schema extends ZodObject, Answer>(
   input: unknown,
 ): Outcome<Answer> {
   const work = new Work(records, context);
-  if (command.audience !== 'account') {
-    const { actor } = work;
-    if (command.audience === 'admin') refuseUnless(mayManage(actor), 'Only an Admin can do this.');
-    if (command.audience === 'inspector')
-      refuseUnless(mayInspect(actor), 'Only an Admin or an Inspector can do this.');
-  }
+  if (command.audience !== 'account') checkAudience(command.audience, work.actor);
   const answer = command.run(work, parseInput(command.input, input) as output<Schema>);
   return { answer, changes: work.records.changes };
 }

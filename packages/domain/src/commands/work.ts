@@ -37,6 +37,10 @@ export function noSuchCircuit(): Refusal {
   return new Refusal('not_found', 'This circuit does not exist, or you are not a member of it.');
 }
 
+export function idTaken(): Refusal {
+  return fieldRefusal('id', 'That id is already in use.', 'id_taken');
+}
+
 /** `field` names the input that held the id, where one did. */
 export function requireRecord<E extends Entity>(
   records: Records,
@@ -92,7 +96,7 @@ export class Work {
 
   insert<E extends Entity>(entity: E, record: RecordOf[E]): RecordOf[E] {
     if (this.records.get(entity, record.id) || this.records.wasDeleted(entity, record.id)) {
-      throw fieldRefusal('id', 'That id is already in use.', 'id_taken');
+      throw idTaken();
     }
     this.records.set(entity, record.id, record);
     return record;

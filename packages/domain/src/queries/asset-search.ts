@@ -9,15 +9,19 @@ const searchKeys = cachedBy(({ code, notes }: Asset) => ({
   notes: foldText(notes),
 }));
 
-/** The matches, best first: that very code, that code loosely, codes that hold the text, then notes that do. */
-export const searchAssets = cachedByLatest((assets: readonly Asset[], q: string): readonly Asset[] => {
+/** Lower is better: that very code, that code loosely, codes that hold the text, then notes that do. */
+export function searchRanker(q: string): (asset: Asset) => number | null {
   const [text, loose] = [foldText(q), looseKey(q)];
-  if (!text) return assets;
-  return inRanks(assets, (asset) => {
+  return (asset) => {
     const keys = searchKeys(asset);
     if (keys.code === text) return 0;
     if (loose && keys.loose === loose) return 1;
     if (keys.code.includes(text) || (loose && keys.loose.includes(loose))) return 2;
     return keys.notes.includes(text) ? 3 : null;
-  });
-});
+  };
+}
+
+/** The matches, best first. */
+export const searchAssets = cachedByLatest((assets: readonly Asset[], q: string): readonly Asset[] =>
+  foldText(q) ? inRanks(assets, searchRanker(q)) : assets,
+);

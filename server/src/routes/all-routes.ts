@@ -1,0 +1,19 @@
+import { assetRoutes } from './assets';
+import { authRoutes } from './auth';
+import { circuitRoutes } from './circuits';
+import { commandRoutes } from './commands';
+import { healthRoute } from './health';
+import { historyRoutes } from './history';
+import { recordRoutes } from './records';
+import type { Route } from './route';
+
+/** Every HTTP route. The router, the API's description and the access test are all made from this list. */
+export const ALL_ROUTES: readonly Route[] = [
+  healthRoute,
+  ...authRoutes,
+  ...circuitRoutes,
+  ...assetRoutes,
+  ...recordRoutes,
+  ...commandRoutes,
+  ...historyRoutes,
+];
