@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -53,15 +53,20 @@ interface PageBodyProps {
   footer?: ReactNode;
   /** False where the content scrolls by itself, as a list or a map does. It then gets no padding. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   wide?: boolean;
 }
 
 /** A page without its header, which is what a tab shows. */
-export function PageBody({ children, footer, scroll = true, wide }: PageBodyProps) {
+export function PageBody({ children, footer, scroll = true, scrollRef, wide }: PageBodyProps) {
   return (
     <View className="flex-1 bg-page">
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
           <View className={`grow gap-4 px-4 pb-6 pt-2 ${column(wide)}`}>{children}</View>
         </ScrollView>
       ) : (
@@ -83,7 +88,7 @@ interface PageProps extends PageHeaderProps, PageBodyProps {
   tabbed?: boolean;
 }
 
-export function Page({ children, footer, scroll, tabbed, ...header }: PageProps) {
+export function Page({ children, footer, scroll, scrollRef, tabbed, ...header }: PageProps) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <View
@@ -93,7 +98,7 @@ export function Page({ children, footer, scroll, tabbed, ...header }: PageProps)
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <PageHeader {...header} />
-        <PageBody footer={footer} scroll={scroll} wide={header.wide}>
+        <PageBody footer={footer} scroll={scroll} scrollRef={scrollRef} wide={header.wide}>
           {children}
         </PageBody>
       </KeyboardAvoidingView>

@@ -35,7 +35,7 @@ export const TRACKSIDE_OFFSET_M = 12;
 /** A second stretch is near when it is at most this much further off than the nearest. */
 const NEAR_STRETCH_M = 40;
 /** Sector limits are typed by people, so a stretch this far outside a sector still counts as its own. */
-const SECTOR_SLACK_M = 25;
+export const SECTOR_SLACK_M = 25;
 
 interface Segment extends PlanePoint {
   /** The unit direction of travel. */

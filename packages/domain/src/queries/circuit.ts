@@ -8,8 +8,11 @@ export function bySectorOrder(a: Sector, b: Sector): number {
 
 /** The sectors in use, in the order that the Admin gave them. */
 export function sectorsInOrder(records: Records): Sector[] {
-  return records
-    .all('sector')
+  return inSectorOrder(records.all('sector'));
+}
+
+export function inSectorOrder(sectors: readonly Sector[]): Sector[] {
+  return sectors
     .filter(({ archivedAt }) => !archivedAt)
     .sort(bySectorOrder);
 }

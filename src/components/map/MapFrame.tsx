@@ -1,0 +1,91 @@
+import { roundPosition, type LatLng, type PlanePoint, type Sector } from '@racetrack/domain';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SIZES } from '@/theme/tokens';
+import { describeMap } from './describe-map';
+import type { MapFocus, MapLayers, MapPin, MapTap } from './map-types';
+import { MapControls } from './MapControls';
+import { MapRenderer } from './MapRenderer';
+import { PlanDrawing } from './plan/PlanDrawing';
+import type { Ground } from './scene/ground';
+import { pinsUnder } from './scene/markers';
+import { segmentUnder } from './scene/strokes';
+import { useScene } from './scene/use-scene';
+import { useCamera } from './use-camera';
+import { fitPoints, fromScreen, type MapSize, type Viewport } from './viewport';
+
+/** How much ground shows around a lone pin, or around the circuit's centre. */
+const LEAST_HOME_SPAN_M = 300;
+
+export interface MapBehaviour<Pin extends MapPin> {
+  /** What the map shows, for a screen reader. A count of its pins is added. */
+  label: string;
+  /** The map opens here, and flies here whenever this is a new object. */
+  focus?: MapFocus | null;
+  onTap?: (tap: MapTap<Pin>) => void;
+  /** Makes the chosen pin draggable. */
+  onChosenMove?: (position: LatLng) => void;
+  /** False for a still picture, with no labels or buttons. */
+  interactive?: boolean;
+  /** Further `MapButton`s. */
+  buttons?: ReactNode;
+}
+
+interface MapFrameProps<Pin extends MapPin> extends MapLayers<Pin>, MapBehaviour<Pin> {
+  ground: Ground;
+  sectors: readonly Sector[];
+  /** What "the whole circuit" takes in. */
+  extent: readonly PlanePoint[];
+  size: MapSize;
+}
+
+/** True where a column of buttons fits beside the whole circuit. */
+function hasRoomBeside(extent: readonly PlanePoint[], home: Viewport, size: MapSize): boolean {
+  const clearOfButtons = fromScreen({ x: size.width - SIZES.target, y: 0 }, home, size).x;
+  return size.height >= 4 * SIZES.target && extent.every(({ x }) => x <= clearOfButtons);
+}
+
+/** Joins camera, scene and renderer, once the map's size is known. */
+export function MapFrame<Pin extends MapPin>(props: MapFrameProps<Pin>) {
+  const { ground, sectors, extent, size, label, focus, chosen, onChosenMove, interactive = true } = props;
+  const home = useMemo(() => fitPoints(extent, size, LEAST_HOME_SPAN_M), [extent, size]);
+  const upright = useMemo(() => hasRoomBeside(extent, home, size), [extent, home, size]);
+  const camera = useCamera(ground, size, home, focus);
+  const view = interactive ? camera.drawn : (camera.goal ?? camera.view);
+  const scene = useScene(ground, interactive ? sectors : null, props, view.pxPerM);
+  const description = useMemo(() => describeMap(label, scene.markers), [label, scene.markers]);
+  const positionAt = (point: PlanePoint): LatLng => roundPosition(ground.plane.toPosition(point));
+
+  if (!interactive) {
+    return (
+      <View accessible role="img" aria-label={description} className="flex-1">
+        <PlanDrawing scene={scene} size={size} view={view} drawn={view} squared={!ground.track} />
+      </View>
+    );
+  }
+
+  function reportTap(point: PlanePoint): void {
+    const { pxPerM } = camera.view;
+    props.onTap?.({
+      position: positionAt(point),
+      pins: pinsUnder(scene.markers, point, pxPerM),
+      segment: segmentUnder(props.grip ?? [], ground, point, pxPerM),
+    });
+  }
+
+  const handle =
+    chosen && onChosenMove
+      ? {
+          point: ground.plane.toPoint(chosen),
+          onMove: (point: PlanePoint) => onChosenMove(positionAt(point)),
+        }
+      : null;
+  return (
+    <>
+      <MapRenderer {...{ ground, scene, size, camera, description, handle }} onTap={reportTap} />
+      <MapControls camera={camera} home={home} upright={upright}>
+        {props.buttons}
+      </MapControls>
+    </>
+  );
+}
