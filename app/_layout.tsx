@@ -1,8 +1,8 @@
 import '@/theme/global.css';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 import { AppProviders } from '@/components/app/AppProviders';
+import { SessionStack } from '@/components/app/SessionStack';
 import { FONT_FILES } from '@/theme/typography';
 
 export default function RootLayout() {
@@ -11,7 +11,7 @@ export default function RootLayout() {
   if (Platform.OS !== 'web' && !fontsLoaded && !fontFailure) return null;
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <SessionStack />
     </AppProviders>
   );
 }

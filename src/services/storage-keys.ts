@@ -4,6 +4,7 @@ export function storageKeys(userId: string) {
     outbox: `outbox/${userId}/`,
     circuitList: `circuits/${userId}/`,
     replicas: `replica/${userId}/`,
+    routes: `route/${userId}/`,
     drafts: `draft/${userId}/`,
   };
 }

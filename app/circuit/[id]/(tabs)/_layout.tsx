@@ -1,0 +1,1 @@
+export { CircuitTabs as default } from '@/components/circuit/CircuitTabs';

@@ -1,0 +1,1 @@
+export { IncidentsTab as default } from '@/components/incident/IncidentsTab';

@@ -1,0 +1,1 @@
+export { WalksTab as default } from '@/components/walk/WalksTab';

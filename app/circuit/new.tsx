@@ -1,0 +1,1 @@
+export { NewCircuitPage as default } from '@/components/circuit/NewCircuitPage';

@@ -1,0 +1,1 @@
+export { CircuitListPage as default } from '@/components/circuit/CircuitListPage';
