@@ -6,10 +6,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 
-const BUILT_SERVER = join(__dirname, '../../dist/server/racetrack.mjs');
+export const BUILT_SERVER = join(__dirname, '../../dist/server/racetrack.mjs');
 
 export interface TestServer {
   url: string;
+  pid: number;
   /** Runs `ask`, and returns the sign-in code that the server prints for that address because of it. */
   codeAfter(email: string, ask: () => Promise<unknown>): Promise<string>;
   stop(): Promise<void>;
@@ -23,8 +24,10 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-export async function startBuiltServer(): Promise<TestServer> {
-  const [port, dataDir] = await Promise.all([freePort(), mkdtemp(join(tmpdir(), 'racetrack-e2e-'))]);
+/** `stop` removes the data folder, also one that `settings` names. */
+export async function startBuiltServer(settings: Record<string, string> = {}): Promise<TestServer> {
+  const port = await freePort();
+  const dataDir = settings.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'racetrack-e2e-')));
   const url = `http://localhost:${port}`;
   // Nothing is inherited, so that a developer's DATABASE_URL or SMTP_URL is never used.
   const env = {
@@ -32,6 +35,7 @@ export async function startBuiltServer(): Promise<TestServer> {
     DATA_DIR: dataDir,
     CODES_PER_ADDRESS: '100',
     CODES_PER_NETWORK: '100000',
+    ...settings,
   };
   const child = spawn(process.execPath, [BUILT_SERVER], {
     cwd: dataDir,
@@ -67,5 +71,5 @@ export async function startBuiltServer(): Promise<TestServer> {
       cause,
     });
   }
-  return { url, codeAfter, stop };
+  return { url, pid: child.pid as number, codeAfter, stop };
 }
