@@ -4,12 +4,14 @@ import { circuitRoutes } from './circuits';
 import { commandRoutes } from './commands';
 import { healthRoute } from './health';
 import { historyRoutes } from './history';
+import { openApiRoute } from './openapi/openapi-route';
 import { recordRoutes } from './records';
 import type { Route } from './route';
 
 /** Every HTTP route. The router, the API's description and the access test are all made from this list. */
 export const ALL_ROUTES: readonly Route[] = [
   healthRoute,
+  openApiRoute(() => ALL_ROUTES),
   ...authRoutes,
   ...circuitRoutes,
   ...assetRoutes,

@@ -1,0 +1,137 @@
+import {
+  REFUSAL_STATUS,
+  type AnswerOf,
+  type AuditEntry,
+  type CommandName,
+  type Entity,
+  type RefusalBody,
+  type RefusalCode,
+} from '@racetrack/domain';
+import * as z from 'zod';
+import type { Route } from '../route';
+import * as schemas from './record-schemas';
+
+const { describe, uuid, moment, text, count } = schemas;
+
+const pageOf = (item: z.ZodType) =>
+  z.object({
+    items: z.array(item),
+    next: text.nullable().describe('Pass it as `after`. Null on the last page'),
+  });
+const listOf = <Item>(item: z.ZodType<Item>) => z.object({ items: z.array(item) });
+const nothing = z.object({});
+const refusalCode = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]).meta({ id: 'RefusalCode' });
+const rejectedLines = z.array(z.object({ line: count, reason: text }));
+const fieldValues = z.record(text, z.unknown()).nullable();
+
+export const refusal = z
+  .object({
+    error: describe<RefusalBody>('RefusalBody', {
+      code: refusalCode,
+      message: text,
+      fields: z.record(text, text).optional(),
+      rejected: rejectedLines.optional(),
+    }),
+  })
+  .meta({ id: 'Refusal' });
+
+const auditEntry = describe<AuditEntry>('AuditEntry', {
+  id: uuid,
+  circuitId: uuid,
+  seq: count,
+  entity: z.enum(Object.keys(schemas.STORED_RECORDS) as Entity[]),
+  entityId: uuid,
+  change: z.enum(['created', 'updated', 'deleted']),
+  old: fieldValues,
+  new: fieldValues,
+  cause: text,
+  by: uuid,
+  at: moment,
+  observedAt: moment,
+});
+
+const recordEvent = z.union(
+  Object.entries(schemas.STORED_RECORDS).map(([entity, record]) =>
+    z.object({ entity: z.literal(entity), id: uuid, change: record.nullable(), seq: count }),
+  ),
+);
+
+const COMMAND_ANSWERS: { [Name in CommandName]: z.ZodType<AnswerOf<Name>> } = {
+  'circuit.create': schemas.circuit,
+  'circuit.update': schemas.circuit,
+  'member.invite': schemas.member,
+  'member.changeRole': schemas.member,
+  'member.remove': schemas.member,
+  'member.join': schemas.member,
+  'sector.create': schemas.sector,
+  'sector.update': schemas.sector,
+  'sector.reorder': listOf(schemas.sector),
+  'sector.archive': schemas.sector,
+  'asset.create': schemas.asset,
+  'asset.update': schemas.asset,
+  'asset.archive': schemas.asset,
+  'asset.restore': schemas.asset,
+  'asset.bulk': z.object({
+    changedIds: z.array(uuid),
+    entryIds: z.array(uuid),
+    refused: z.array(z.object({ assetId: uuid, code: refusalCode, message: text })),
+  }),
+  'condition.set': schemas.conditionEntry,
+  'condition.check': schemas.conditionEntry,
+  'condition.correct': listOf(schemas.conditionEntry),
+  'finding.report': schemas.finding,
+  'finding.update': schemas.finding,
+  'action.create': schemas.action,
+  'action.update': schemas.action,
+  'action.move': schemas.action,
+  'walk.start': schemas.walk,
+  'walk.update': schemas.walk,
+  'walk.extendRoute': z.object({ added: count }),
+  'walk.answerChecklist': schemas.sectorCheck,
+  'walk.publish': schemas.walk,
+  'walk.delete': schemas.storedWalk,
+  'incident.log': schemas.incident,
+  'incident.update': schemas.incident,
+  'media.create': z.object({ ...schemas.mediaFields, uploadUrl: text }),
+  'media.finishUpload': schemas.media,
+  'media.delete': schemas.media,
+};
+
+/** A schema for JSON, or the media type of anything else. */
+type Answer = z.ZodType | `${string}/${string}`;
+
+const CIRCUIT = '/circuits/:circuitId';
+const COLLECTIONS = ['member', 'sector', 'asset', 'finding', 'action', 'walk', 'incident'] as const;
+
+const OTHER_ANSWERS: Record<string, Answer> = {
+  'GET /health': z.object({ status: z.literal('ok') }),
+  'GET /openapi.json': z.looseObject({ openapi: text }),
+  'POST /auth/code': nothing,
+  'POST /auth/verify': z.object({ token: text, user: schemas.account }),
+  'POST /auth/sign-out': nothing,
+  'GET /account': schemas.account,
+  'PATCH /account': schemas.account,
+  'GET /circuits': pageOf(schemas.circuit),
+  'POST /circuits/sample': schemas.circuit,
+  [`GET ${CIRCUIT}`]: schemas.circuit,
+  ...Object.fromEntries(
+    COLLECTIONS.flatMap((entity) => [
+      [`GET ${CIRCUIT}/${entity}s`, pageOf(schemas[entity])],
+      [`GET ${CIRCUIT}/${entity}s/:${entity}Id`, schemas[entity]],
+    ]),
+  ),
+  [`GET ${CIRCUIT}/assets/:assetId/conditions`]: pageOf(schemas.conditionEntry),
+  [`GET ${CIRCUIT}/audit`]: pageOf(auditEntry),
+  [`GET ${CIRCUIT}/changes`]: z.object({
+    items: z.array(recordEvent),
+    cursor: count.describe('Pass it as `after`'),
+    more: z.boolean(),
+    epoch: text.describe('New after a restore. A cursor from another epoch, or another role, is void'),
+    role: schemas.role,
+  }),
+};
+
+/** A test fails for any route that has none. */
+export function answerOf({ method, path, command }: Route): Answer | undefined {
+  return command ? COMMAND_ANSWERS[command] : OTHER_ANSWERS[`${method} ${path}`];
+}
