@@ -18,7 +18,6 @@ services:
     volumes:
       - data:/data
       - backups:/backups
-    stop_grace_period: 40s
 
   database:
     image: postgres:17

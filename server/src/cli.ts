@@ -1,9 +1,4 @@
 #!/usr/bin/env node
-import { fileURLToPath } from 'node:url';
-import { readSettings } from './lib/settings';
-import { startServer } from './main';
+import { runCommandLine } from './cli/command-line';
 
-const webDir = fileURLToPath(new URL('../web', import.meta.url));
-const server = await startServer(readSettings(process.env), { webDir });
-console.log(`Racetrack is running at ${server.url}`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+await runCommandLine(process.argv.slice(2), new URL('../web', import.meta.url));
