@@ -5,6 +5,7 @@ export function storageKeys(userId: string) {
     circuitList: `circuits/${userId}/`,
     replicas: `replica/${userId}/`,
     routes: `route/${userId}/`,
+    assetFilters: `filter/${userId}/`,
     drafts: `draft/${userId}/`,
   };
 }

@@ -4,6 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { AppButton, FieldFrame, PickerBox, type FieldProps } from '@/components/ui';
 import { usePlaces } from '@/hooks/use-places';
 import { useRecordsView } from '@/hooks/use-records';
+import { toggled } from '@/utils/asset-filter';
 import { dotted } from '@/utils/format';
 import { AssetPicker } from './AssetPicker';
 
@@ -28,8 +29,7 @@ export function AssetField<Values extends FieldValues>(props: AssetFieldProps<Va
 
   function pick(asset: Asset | null): void {
     if (multiple && asset) {
-      const others = chosenIds.filter((id) => id !== asset.id);
-      field.onChange(others.length < chosenIds.length ? others : [...others, asset.id]);
+      field.onChange(toggled(chosenIds, asset.id));
     } else {
       field.onChange(asset?.id ?? null);
       close();

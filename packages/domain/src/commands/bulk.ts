@@ -9,7 +9,7 @@ import { requireLiveSector } from './sectors';
 import type { Work } from './work';
 
 const note = longTextField.optional();
-const bulkChange = z.discriminatedUnion('kind', [
+export const bulkChangeFields = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('condition'), condition: conditionField, note }),
   z.object({ kind: z.literal('check'), note }),
   z.object({ kind: z.literal('move'), sectorId: choiceOfId('Choose a sector.') }),
@@ -17,7 +17,7 @@ const bulkChange = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('restore') }),
 ]);
 
-export type BulkChange = z.output<typeof bulkChange>;
+export type BulkChange = z.output<typeof bulkChangeFields>;
 
 export interface BulkAnswer {
   changedIds: string[];
@@ -46,7 +46,7 @@ export const changeAssets = defineCommand({
   summary: 'Change many assets at once. The answer gives the reason for each one that was left alone',
   route: 'POST /circuits/:circuitId/assets/bulk',
   audience: 'admin',
-  input: z.object({ assetIds: idsField, change: bulkChange }),
+  input: z.object({ assetIds: idsField, change: bulkChangeFields }),
   run(work, { assetIds, change }): BulkAnswer {
     if (change.kind === 'move') requireLiveSector(work, change.sectorId);
     const answer: BulkAnswer = { changedIds: [], entryIds: [], refused: [] };

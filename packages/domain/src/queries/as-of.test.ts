@@ -9,7 +9,7 @@ import {
   type AssetQuery,
   type AssetRegister,
 } from '../index';
-import { at, codesOf, testRegister } from './test-register';
+import { at, codesOf, testRegister } from '../../test/test-register';
 
 function dated() {
   const register = testRegister();

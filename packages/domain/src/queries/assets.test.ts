@@ -10,7 +10,7 @@ import {
   startOfLastDays,
   type AssetQuery,
 } from '../index';
-import { at, codesOf, testRegister } from './test-register';
+import { at, codesOf, testRegister } from '../../test/test-register';
 
 function smallRegister() {
   const register = testRegister();

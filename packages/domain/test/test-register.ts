@@ -9,7 +9,7 @@ import {
   type CommandName,
   type InputOf,
   type LatLng,
-} from '../index';
+} from '../src';
 
 const circuitId = '00000000-0000-4000-8000-000000000001';
 const account = { id: '00000000-0000-4000-8000-000000000002', email: 'admin@example.test', name: null };

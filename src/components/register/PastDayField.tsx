@@ -1,0 +1,40 @@
+import { dayField, type CalendarDay } from '@racetrack/domain';
+import { useState } from 'react';
+import { CalendarBox, FieldFrame } from '@/components/ui';
+
+const LABEL = 'Condition as of';
+
+interface PastDayFieldProps {
+  day: CalendarDay | null;
+  today: CalendarDay;
+  onChange: (day: CalendarDay | null) => void;
+}
+
+export function PastDayField({ day, today, onChange }: PastDayFieldProps) {
+  // A browser reports the year 2026 as 0002, 0020 and 0202 while it is typed.
+  const [typed, setTyped] = useState(day);
+  const error = typed && typed > today ? 'Choose today or an earlier day.' : undefined;
+
+  function change(value: string | null): void {
+    setTyped(value);
+    const chosen = dayField.safeParse(value).data;
+    onChange(chosen && chosen < today ? chosen : null);
+  }
+
+  return (
+    <FieldFrame
+      label={LABEL}
+      hint="What the register said at the end of that day. Empty means today."
+      error={error}
+    >
+      <CalendarBox
+        label={LABEL}
+        value={typed}
+        onChange={change}
+        placeholder="Today"
+        clearable
+        invalid={Boolean(error)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,172 @@
+import {
+  countAssets,
+  listAssets,
+  mayManage,
+  type Asset,
+  type AssetRegister,
+  type CalendarDay,
+} from '@racetrack/domain';
+import { router } from 'expo-router';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { AssetMap } from '@/components/map/AssetMap';
+import { GlyphButton, PageBody, SearchBox } from '@/components/ui';
+import type { ChangeFilter } from '@/hooks/use-asset-filter';
+import { useCircuit } from '@/hooks/use-circuit';
+import { useRecords } from '@/hooks/use-records';
+import { useWhereabouts } from '@/hooks/use-register';
+import { filterPhrases, filterToQuery, NO_FILTERS, type AssetFilter } from '@/utils/asset-filter';
+import { AssetList } from './AssetList';
+import { BulkBar } from './bulk/BulkBar';
+import { SelectionTally } from './bulk/SelectionTally';
+import { useSelection } from './bulk/use-selection';
+import { ConditionTiles } from './ConditionTiles';
+import { FilterSheet } from './FilterSheet';
+import { ListNotes } from './ListNotes';
+import { ListOptions, MapToggle } from './ListOptions';
+import { ListTally } from './ListTally';
+import { MapAndList } from './MapAndList';
+import { NothingListed } from './NothingListed';
+import { PastDayBanner } from './PastDayBanner';
+import { SortButton } from './SortButton';
+import { useMapRoom } from './use-map-room';
+
+const FILL = { flex: 1 };
+/** In dp. A list scrolled this far is being read. */
+const READING_OFFSET = 24;
+
+interface RegisterViewProps {
+  register: AssetRegister;
+  filter: AssetFilter;
+  onFilter: ChangeFilter;
+  today: CalendarDay;
+  pastDay: CalendarDay | null;
+}
+
+export const RegisterView = memo(function RegisterView(props: RegisterViewProps) {
+  const { register, filter, onFilter, today, pastDay } = props;
+  const { circuit, actor, paths } = useCircuit();
+  const sectors = useRecords('sector');
+  const room = useMapRoom();
+  const [filtering, setFiltering] = useState(false);
+  const mayChange = mayManage(actor) && !pastDay;
+  const selection = useSelection(mayChange);
+  const whereabouts = useWhereabouts(filter.sort === 'nearest');
+  const near = whereabouts?.fix;
+
+  const query = useMemo(
+    () => ({ ...filterToQuery(filter, pastDay ?? today, circuit.timeZone), near }),
+    [filter, pastDay, today, circuit.timeZone, near],
+  );
+  const assets = useMemo(() => listAssets(register, query), [register, query]);
+  const counts = useMemo(() => countAssets(register, query), [register, query]);
+  const { archived = false } = query;
+  const total = useMemo(
+    () => register.assets.filter(({ archivedAt }) => (archivedAt !== null) === archived).length,
+    [register, archived],
+  );
+  const map = useMemo(() => <AssetMap assets={assets} style={FILL} />, [assets]);
+  const openAsset = useCallback(({ id }: Asset) => router.push(paths.asset(id)), [paths]);
+  const phrases = filterPhrases(filter, (id) => sectors.find((sector) => sector.id === id)?.name);
+  const isNarrowed = phrases.length > 0 || filter.q.trim() !== '';
+
+  const controls = (
+    <View className="px-4">
+      <View className="gap-2">
+        {!room.cramped && (
+          <ConditionTiles
+            counts={counts.conditions}
+            chosen={filter.condition}
+            onChange={(condition) => onFilter({ condition })}
+          />
+        )}
+        <View className="flex-row gap-2">
+          <SearchBox
+            className="flex-1"
+            label="Search by code"
+            value={filter.q}
+            onChange={(q) => onFilter({ q })}
+            onFocus={room.giveWay}
+          />
+          <GlyphButton
+            kind="secondary"
+            icon={ListFilter}
+            label="Filter"
+            count={phrases.length}
+            onPress={() => setFiltering(true)}
+          />
+          {mayChange && (
+            <GlyphButton
+              kind="primary"
+              icon={Plus}
+              label="Add asset"
+              onPress={() => router.push(paths.newAsset)}
+            />
+          )}
+        </View>
+      </View>
+      <View className="-mr-3 flex-row items-center">
+        {selection.ids ? (
+          <SelectionTally ids={selection.ids} listed={assets} onChange={selection.replace} />
+        ) : (
+          <>
+            <ListTally
+              listed={assets.length}
+              total={total}
+              phrases={phrases}
+              onClear={() => onFilter(NO_FILTERS)}
+            />
+            <SortButton sort={filter.sort} onSort={(sort) => onFilter({ sort })} />
+          </>
+        )}
+        <MapToggle room={room} />
+        {!selection.ids && (
+          <ListOptions
+            assets={assets}
+            pastDay={pastDay}
+            room={room}
+            onSelect={() => {
+              selection.replace(new Set());
+              room.giveWay();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+
+  const list = (
+    <AssetList
+      assets={assets}
+      register={register}
+      question={query}
+      near={near}
+      past={pastDay !== null}
+      inset={16}
+      role={selection.ids ? 'checkbox' : 'button'}
+      chosenIds={selection.ids ?? undefined}
+      onPress={selection.ids ? selection.toggle : openAsset}
+      onLongPress={mayChange ? selection.toggle : undefined}
+      onScrolled={(offset) => offset > READING_OFFSET && room.giveWay()}
+      header={
+        <ListNotes unplaced={counts.unplaced} whereabouts={whereabouts} inUse={!pastDay && !archived} />
+      }
+      empty={
+        <NothingListed cause={isNarrowed ? 'filtered' : pastDay ? 'past' : 'archived'} onFilter={onFilter} />
+      }
+    />
+  );
+
+  return (
+    <PageBody scroll={false} wide>
+      {pastDay && <PastDayBanner day={pastDay} onLeave={() => onFilter({ asOf: null })} />}
+      <MapAndList room={room} map={map} controls={controls} list={list} />
+      {mayChange && <BulkBar selection={selection} register={register} />}
+      {filtering && (
+        <FilterSheet {...props} query={query} listed={assets.length} onClose={() => setFiltering(false)} />
+      )}
+    </PageBody>
+  );
+});
