@@ -7,6 +7,7 @@ import { openDatabase } from './db/database';
 import { listenToPostgres } from './db/notifications';
 import { sweepExpired } from './lib/auth/sweep';
 import { HOUR_MS, MINUTE_MS } from './lib/clock';
+import { sweepMedia } from './lib/media/sweep';
 import { createServices, type Services } from './lib/services';
 import { SetupError, type Settings } from './lib/settings';
 import { LiveEndpoint } from './routes/live';
@@ -91,6 +92,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   server.on('request', createApp(services, webDir));
   const live = new LiveEndpoint(server, services);
   services.background.every(HOUR_MS, 'clear expired sign-ins', () => sweepExpired(db));
+  services.background.every(HOUR_MS, 'clear leftover media files', () => sweepMedia(db, services.media));
   let stopFollowing: (() => Promise<void>) | undefined;
 
   async function shutDown(): Promise<void> {

@@ -1,6 +1,7 @@
 import { Refusal } from '@racetrack/domain';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { feelSaved } from '@/services/device/haptics';
+import { formWorkDone } from '@/store/form-work';
 import { explainError } from '@/utils/explain-error';
 import { useTask, type Task } from './use-task';
 
@@ -27,6 +28,7 @@ export function useSave<Values extends FieldValues, Parsed = Values>(
   save: (values: Parsed) => unknown,
 ): Task {
   return useTask(async () => {
+    await formWorkDone();
     const failures: unknown[] = [];
     await form.handleSubmit(async (values) => {
       try {

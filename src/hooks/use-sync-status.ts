@@ -27,8 +27,10 @@ export function useUnsentCount(): number {
 export function useIsPending(recordId: string): boolean {
   const { outbox, uploads } = useEngine();
   const isQueued = useStore(outbox.state, ({ writes }) => pendingRecordIds(writes).has(recordId));
+  const data = useContext(CircuitContext)?.data;
+  const ownerOf = (mediaId: string) => data?.state.getState().records.get('media', mediaId)?.owner?.id;
   const isUploading = useStore(uploads, ({ pending }) =>
-    pending.some(({ mediaId, ownerId }) => mediaId === recordId || ownerId === recordId),
+    pending.some(({ mediaId }) => mediaId === recordId || ownerOf(mediaId) === recordId),
   );
   return isQueued || isUploading;
 }

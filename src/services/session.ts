@@ -8,6 +8,7 @@ import { deviceStorage } from './device/storage';
 import { removeAll } from './device/stored-json';
 import { tabs } from './device/tabs';
 import { SyncEngine } from './engine';
+import { laneOf } from './media/lanes';
 import { storageKeys } from './storage-keys';
 import {
   forgetSession,
@@ -49,6 +50,7 @@ function startEngine({ id, user }: StoredSession): SyncEngine {
     engine.outbox.reload().catch(() => {});
   });
   untilAborted(engine.signal, stopWatching);
+  laneOf(engine);
   return engine;
 }
 

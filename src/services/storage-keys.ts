@@ -6,6 +6,7 @@ export function storageKeys(userId: string) {
     replicas: `replica/${userId}/`,
     routes: `route/${userId}/`,
     assetFilters: `filter/${userId}/`,
+    captures: `capture/${userId}/`,
     drafts: `draft/${userId}/`,
   };
 }

@@ -15,6 +15,7 @@ export * from './history/edits';
 export * from './history/spans';
 export * from './history/timeline';
 export * from './limits';
+export * from './media-name';
 export * from './permissions';
 export * from './protocol';
 export * from './queries/actions';
@@ -42,7 +43,7 @@ export { bulkChangeFields, type BulkAnswer, type BulkChange } from './commands/b
 export { REGISTER_COLUMNS, registerCsv } from './files/register-export';
 export { actionFields } from './commands/actions';
 export { assetFields } from './commands/assets';
-export { checkMediaSize, mediaContentPath } from './commands/media';
+export { checkMediaSize, mediaContentPath, mediaStoragePath } from './commands/media';
 export { circuitFields } from './commands/circuits';
 export { codeOrderKey } from './queries/asset-order';
 export { conditionFields } from './commands/conditions';

@@ -6,6 +6,19 @@ export interface Tables {
   users: { id: string; email: string; name: string | null; created_at: string };
   sessions: { token_hash: string; user_id: string; created_at: string; last_used_at: string };
   sign_in_codes: { email: string; code_hash: string; tries: number; expires_at: string };
+  passkeys: {
+    id: string;
+    user_id: string;
+    credential_id: string;
+    public_key: string;
+    /** Unsigned, so it can pass what a 32-bit integer holds. */
+    counter: string;
+    name: string;
+    created_at: string;
+    last_used_at: string | null;
+  };
+  /** `challenge` is a hash. `user_id` is empty where the challenge is for signing in. */
+  passkey_challenges: { challenge: string; user_id: string; expires_at: string };
   attempts: { key: string; count: number; expires_at: string };
   /** `seq` counts a circuit's changes, and `epoch` is new after each restore. Writers lock this row. */
   circuits: { id: string; seq: number; epoch: string };
@@ -38,6 +51,8 @@ export const TABLES = [
   'users',
   'sessions',
   'sign_in_codes',
+  'passkeys',
+  'passkey_challenges',
   'attempts',
   'circuits',
   'records',

@@ -9,6 +9,7 @@ import { CircuitCache } from './circuits/circuit-cache';
 import { WritePath } from './circuits/write-path';
 import { Rooms } from './live/rooms';
 import { createMailer, type Mailer } from './mail';
+import { MediaStore } from './media/media-store';
 import type { RunningSettings } from './settings';
 
 /** All that one running server holds. */
@@ -24,6 +25,7 @@ export interface Services {
   requestLimit: RateLimiterMemory;
   rooms: Rooms;
   mailer: Mailer;
+  media: MediaStore;
   background: Background;
 }
 
@@ -49,6 +51,7 @@ export function createServices(
     requestLimit: new RateLimiterMemory({ points: settings.requestsPerMinute, duration: 60 }),
     rooms,
     mailer: createMailer(settings, print),
+    media: new MediaStore(settings.dataDir),
     background: new Background(log),
   };
 }

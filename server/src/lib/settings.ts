@@ -56,6 +56,20 @@ const environment = z
         'must be a comma list of e-mail addresses and @domains',
       )
       .optional(),
+    APPLE_APP_ID: z
+      .string()
+      .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle id')
+      .optional(),
+    ANDROID_APP_ID: z
+      .string()
+      .regex(/^\w+(\.\w+)+$/, 'must look like com.example.racetrack')
+      .optional(),
+    ANDROID_CERTIFICATES: commaList
+      .refine(
+        (items) => items.every((item) => /^([\da-f]{2}:){31}[\da-f]{2}$/.test(item)),
+        'must be a comma list of SHA-256 fingerprints, such as AB:CD:…',
+      )
+      .optional(),
     CACHED_RECORDS: wholeNumber(1, MOST).default(500_000),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
@@ -64,6 +78,10 @@ const environment = z
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'must be set along with SMTP_URL',
+  })
+  .refine(({ ANDROID_APP_ID, ANDROID_CERTIFICATES }) => !ANDROID_APP_ID === !ANDROID_CERTIFICATES, {
+    path: ['ANDROID_APP_ID'],
+    error: 'and ANDROID_CERTIFICATES must be set together',
   })
   .transform((env) => ({
     host: env.HOST,
@@ -80,6 +98,9 @@ const environment = z
     trustProxy: env.TRUST_PROXY,
     /** Addresses and `@domains`. Where unset, everyone may create a circuit. */
     circuitCreators: env.CIRCUIT_CREATORS,
+    appleAppId: env.APPLE_APP_ID,
+    androidAppId: env.ANDROID_APP_ID,
+    androidCertificates: env.ANDROID_CERTIFICATES?.map((fingerprint) => fingerprint.toUpperCase()),
     cachedRecords: env.CACHED_RECORDS,
     logLevel: env.LOG_LEVEL,
   }));

@@ -4,7 +4,9 @@ import { circuitRoutes } from './circuits';
 import { commandRoutes } from './commands';
 import { healthRoute } from './health';
 import { historyRoutes } from './history';
+import { mediaRoutes } from './media';
 import { openApiRoute } from './openapi/openapi-route';
+import { passkeyRoutes } from './passkeys';
 import { recordRoutes } from './records';
 import type { Route } from './route';
 
@@ -13,9 +15,11 @@ export const ALL_ROUTES: readonly Route[] = [
   healthRoute,
   openApiRoute(() => ALL_ROUTES),
   ...authRoutes,
+  ...passkeyRoutes,
   ...circuitRoutes,
   ...assetRoutes,
   ...recordRoutes,
   ...commandRoutes,
+  ...mediaRoutes,
   ...historyRoutes,
 ];

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { accountFor, renameAccount, signIn } from '../lib/auth/accounts';
 import { issueCode, redeemCode } from '../lib/auth/codes';
 import { countAttempt, networkOf } from '../lib/auth/attempts';
+import { clearMediaCookie, setMediaCookie } from '../middleware/media-cookie';
 import { writeKeyOf } from '../middleware/write-key';
 import { accountRoute, openRoute, type Route } from './route';
 
@@ -35,18 +36,21 @@ export const authRoutes: Route[] = [
     path: '/auth/verify',
     summary: 'Exchange a sign-in code for a session token',
     input: z.object({ email: emailField, code: z.string('Enter the 6-digit code.').trim() }),
-    async handle({ services, input: { email, code } }) {
+    async handle({ res, services, input: { email, code } }) {
       await redeemCode(services.db, email, code);
-      return signIn(services, await accountFor(services.db, email));
+      const session = await signIn(services, await accountFor(services.db, email));
+      setMediaCookie(res, services.settings, session.token);
+      return session;
     },
   }),
   accountRoute({
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'Revoke this session, and close its live sockets',
-    async handle({ services: { sessions, rooms }, tokenHash }) {
+    async handle({ res, services: { sessions, rooms, settings }, tokenHash }) {
       await sessions.end(tokenHash);
       rooms.endSession(tokenHash);
+      clearMediaCookie(res, settings);
       return {};
     },
   }),

@@ -3,7 +3,9 @@ import {
   commands,
   requireRecord,
   splitRoute,
+  type AnswerOf,
   type CommandName,
+  type Media,
   type Member,
 } from '@racetrack/domain';
 import { runs } from '../lib/circuits/operation';
@@ -21,7 +23,17 @@ function sendInvitation({ services, records, circuitId, account }: MemberCall, {
 /** What a command sets off outside the database, once it is committed. A repeat sets off nothing. */
 const AFTER_COMMIT: Partial<Record<CommandName, (call: MemberCall, written: Written) => unknown>> = {
   'member.invite': sendInvitation,
+  // What cannot be removed now goes in the hourly sweep.
+  'media.delete': ({ services }, { answer }) =>
+    services.media
+      .remove(answer as Media)
+      .catch((err) => services.log.warn({ err }, 'Could not remove a file')),
 };
+
+/** A command knows no host, so it gives only the path. */
+function withUploadAddress({ services }: MemberCall, media: AnswerOf<'media.create'>): object {
+  return { ...media, uploadUrl: services.settings.publicUrl + media.uploadUrl };
+}
 
 export function declareCommand(name: CommandName) {
   const { route, summary, creates, input } = commandNamed(name);
@@ -45,7 +57,8 @@ function commandRoute(name: CommandName): Route[] {
       const ids = Object.fromEntries(parameters.map((parameter) => [parameter, call.id(parameter)]));
       const written = await write(call, runs(name, command, { ...call.body, ...ids }));
       if (written.changes.length > 0) await AFTER_COMMIT[name]?.(call, written);
-      return written.answer;
+      const { answer } = written;
+      return name === 'media.create' ? withUploadAddress(call, answer as AnswerOf<typeof name>) : answer;
     },
   });
   return [route];

@@ -2,6 +2,7 @@ import { counted } from '@racetrack/domain';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useContext, useState } from 'react';
+import { WaitingUploads } from '@/components/media/WaitingUploads';
 import { AppButton, BlankState, Notice, Page } from '@/components/ui';
 import { CircuitContext } from '@/hooks/use-circuit';
 import { useEngine } from '@/hooks/use-engine';
@@ -82,6 +83,7 @@ export function WaitingPage() {
           onPress={() => setShown(shown + CARDS_PER_STEP)}
         />
       )}
+      <WaitingUploads circuitId={scope?.circuit.id} />
       {fixing?.state.kind === 'refused' && (
         <FixSheet
           write={fixing}

@@ -4,8 +4,6 @@ import { isUnsent, type QueuedWrite } from './queued-write';
 export interface PendingUpload {
   circuitId: string;
   mediaId: string;
-  /** The record that the file is attached to. */
-  ownerId?: string | null;
   failed: boolean;
 }
 

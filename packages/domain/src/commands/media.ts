@@ -16,6 +16,10 @@ export function mediaContentPath(mediaId: string): string {
   return `/media/${mediaId}/content`;
 }
 
+export function mediaStoragePath(circuitId: string, mediaId: string): string {
+  return `${circuitId}/${mediaId}`;
+}
+
 export function checkMediaSize(kind: Medium, sizeBytes: number): void {
   const limit = LIMITS.mediaBytes[kind];
   if (sizeBytes > limit)
@@ -43,7 +47,7 @@ export const createMedia = defineCommand({
       circuitId,
       kind,
       name,
-      storagePath: `${circuitId}/${id}`,
+      storagePath: mediaStoragePath(circuitId, id),
       mime,
       sizeBytes,
       uploadState: 'pending',

@@ -30,6 +30,14 @@ export interface Account {
   name: string | null;
 }
 
+export interface Passkey {
+  id: string;
+  /** The kind of device on which it was made. */
+  name: string;
+  createdAt: Timestamp;
+  lastUsedAt: Timestamp | null;
+}
+
 interface InCircuit {
   id: string;
   circuitId: string;

@@ -4,6 +4,7 @@ import {
   type AuditEntry,
   type CommandName,
   type Entity,
+  type Passkey,
   type RefusalBody,
   type RefusalCode,
 } from '@racetrack/domain';
@@ -48,6 +49,14 @@ const auditEntry = describe<AuditEntry>('AuditEntry', {
   by: uuid,
   at: moment,
   observedAt: moment,
+});
+
+const session = z.object({ token: text, user: schemas.account });
+const passkey = describe<Passkey>('Passkey', {
+  id: uuid,
+  name: text,
+  createdAt: moment,
+  lastUsedAt: moment.nullable(),
 });
 
 const recordEvent = z.union(
@@ -107,7 +116,18 @@ const OTHER_ANSWERS: Record<string, Answer> = {
   'GET /health': z.object({ status: z.literal('ok') }),
   'GET /openapi.json': z.looseObject({ openapi: text }),
   'POST /auth/code': nothing,
-  'POST /auth/verify': z.object({ token: text, user: schemas.account }),
+  'POST /auth/verify': session,
+  'POST /auth/passkey/options': z.looseObject({ challenge: text }),
+  'POST /auth/passkey/verify': z.union([session, passkey]),
+  'GET /auth/passkeys': pageOf(passkey),
+  'DELETE /auth/passkeys/:passkeyId': passkey,
+  'GET /.well-known/apple-app-site-association': z.object({
+    webcredentials: z.object({ apps: z.array(text) }),
+  }),
+  'GET /.well-known/assetlinks.json': z.array(z.looseObject({ relation: z.array(text) })),
+  'GET /media/:mediaId': schemas.media,
+  'PUT /media/:mediaId/content': schemas.media,
+  'GET /media/:mediaId/content': '*/*',
   'POST /auth/sign-out': nothing,
   'GET /account': schemas.account,
   'PATCH /account': schemas.account,
