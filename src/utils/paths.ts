@@ -32,7 +32,6 @@ export function circuitPaths(circuitId: string) {
     editAsset: (id: string) => `${home}/asset/edit/${id}`,
     assetHistory: (id: string) => `${home}/asset/history/${id}`,
     finding: (id: string) => `${home}/finding/${id}`,
-    editFinding: (id: string) => `${home}/finding/edit/${id}`,
     /** `source` prefills the form: `findingId`, `assetId`, `incidentId`, or `surveyId` with `startM` and `endM`. */
     newAction: (source?: Query) => withQuery(`${home}/action/new`, source),
     action: (id: string) => `${home}/action/${id}`,

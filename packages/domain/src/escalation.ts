@@ -3,7 +3,7 @@ import { inspectionItem } from './checklist';
 import { LIMITS } from './limits';
 import type { Records } from './records/store';
 import type { Action, Finding } from './records/types';
-import { SEVERITY_LABELS, type Condition, type Priority, type Severity } from './vocabulary';
+import { SEVERITIES, SEVERITY_LABELS, type Condition, type Priority, type Severity } from './vocabulary';
 
 export interface Escalation {
   condition: Condition;
@@ -16,6 +16,10 @@ export const ESCALATIONS: Partial<Record<Severity, Escalation>> = {
   high: { condition: 'poor', priority: 'normal', dueInDays: 7 },
   critical: { condition: 'failed', priority: 'urgent', dueInDays: 0 },
 };
+
+export function isMoreSevere(severity: Severity, than: Severity): boolean {
+  return SEVERITIES.indexOf(severity) > SEVERITIES.indexOf(than);
+}
 
 /** A finding in one line: the start of its note, else its checklist topic, else its severity. */
 export function findingHeadline({ note, itemCode, severity }: Finding): string {

@@ -14,6 +14,7 @@ export * from './grip';
 export * from './history/edits';
 export * from './history/spans';
 export * from './history/timeline';
+export * from './history/topics';
 export * from './limits';
 export * from './media-name';
 export * from './permissions';

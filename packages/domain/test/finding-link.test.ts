@@ -204,12 +204,10 @@ test('the timeline tells the story from damage to verified repair', () => {
     'Moved 11 m on the map',
     'Notes set to “New belt”',
   ]);
-  expect(
-    rest.map(({ entry, step, isReopening }) => (isReopening ? 'reopened' : (entry?.cause ?? step.status))),
-  ).toEqual([
+  expect(rest.map(({ entry, step }) => entry?.cause ?? step.status)).toEqual([
     'repair',
     'completed',
-    'reopened',
+    'in_progress',
     'completed',
     'in_progress',
     'accepted',

@@ -12,6 +12,8 @@ const KINDS = {
   plain: 'min-h-control rounded-field py-2',
 };
 
+export type RowKind = keyof typeof KINDS;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -23,7 +25,7 @@ interface ListRowProps {
   children?: ReactNode;
   onPress?: () => void;
   /** `card` stands on the page, `inset` inside a panel, `plain` in a menu. */
-  kind?: keyof typeof KINDS;
+  kind?: RowKind;
   danger?: boolean;
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { inspectionItem } from '../checklist';
-import { actionForFinding, ESCALATIONS } from '../escalation';
+import { actionForFinding, ESCALATIONS, isMoreSevere } from '../escalation';
 import { idField, idsField, latField, lngField, longTextField, shortTextField } from '../fields';
 import { isFindingLocked, mayEditFinding, takesEvidence } from '../permissions';
 import type { Action, Finding } from '../records/types';
@@ -125,7 +125,7 @@ export const updateFinding = defineCommand({
       );
     }
     const severity = fields.severity ?? before.severity;
-    const raised = SEVERITIES.indexOf(severity) > SEVERITIES.indexOf(before.peakSeverity);
+    const raised = isMoreSevere(severity, before.peakSeverity);
     const finding = work.update('finding', before, {
       ...fields,
       peakSeverity: raised ? severity : before.peakSeverity,

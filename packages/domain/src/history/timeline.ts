@@ -24,7 +24,7 @@ export type TimelineEvent = { key: string; at: Timestamp } & (
     }
   | { kind: 'finding'; finding: Finding; actions: readonly Action[] }
   | { kind: 'action'; action: Action }
-  | { kind: 'step'; action: Action; step: ActionStep; isReopening: boolean }
+  | { kind: 'step'; action: Action; step: ActionStep }
   | { kind: 'incident'; incident: Incident }
   | ({ kind: 'edit' } & EditStep)
 );
@@ -58,7 +58,6 @@ function stepEvents(action: Action): TimelineEvent[] {
     at: laterOf(action.createdAt, step.at),
     action,
     step,
-    isReopening: action.history[index]?.status === 'completed' && step.status === 'in_progress',
   }));
 }
 

@@ -1,0 +1,1 @@
+export { ActionList as default } from '@/components/action/ActionList';

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  CONDITION_LABELS,
+  CONDITIONS,
+  counted,
+  longTextField,
+  openActionsOn,
+  type Action,
+} from '@racetrack/domain';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { CONDITION_CHOICES } from '@/components/condition/condition-choices';
+import { MediaStrip } from '@/components/media/MediaStrip';
+import { ChipsField, FormSheet, Notice, showToast, TextField } from '@/components/ui';
+import { useRecordsView } from '@/hooks/use-records';
+import { useSubmit } from '@/hooks/use-submit';
+
+const UNCHANGED = 'unchanged';
+const verifyForm = z.object({ condition: z.enum([...CONDITIONS, UNCHANGED]), reason: longTextField });
+
+export function VerifySheet({ action, onClose }: { action: Action; onClose: () => void }) {
+  const records = useRecordsView();
+  const submit = useSubmit();
+  const asset = records.get('asset', action.assetId ?? '');
+  const others = asset ? openActionsOn(records, asset.id).filter(({ id }) => id !== action.id) : [];
+  // One finished repair does not make an asset good while other work on it is open.
+  const form = useForm<z.input<typeof verifyForm>>({
+    resolver: zodResolver(verifyForm),
+    defaultValues: { condition: asset && others.length === 0 ? 'good' : UNCHANGED, reason: '' },
+  });
+
+  return (
+    <FormSheet
+      title="Verify the work"
+      subtitle={action.title}
+      form={form}
+      draftKey={`verify:${action.id}`}
+      saveLabel="Verify action"
+      onClose={onClose}
+      onSave={async ({ condition, reason }) => {
+        const repair = condition !== UNCHANGED && { condition, seenEntryId: asset?.conditionEntryId };
+        await submit('action.move', {
+          actionId: action.id,
+          expected: 'completed',
+          to: 'verified',
+          reason,
+          ...repair,
+        });
+        showToast('Action verified');
+      }}
+    >
+      <MediaStrip label="Evidence" mediaIds={action.evidenceMediaIds} />
+      {asset && others.length > 0 && (
+        <Notice
+          tone="monitor"
+          title={`${asset.code} has ${counted(others.length, 'other open action')}`}
+          message={others.map(({ title }) => title).join('\n')}
+        />
+      )}
+      {asset && (
+        <ChipsField
+          control={form.control}
+          name="condition"
+          label={`Condition of ${asset.code} now`}
+          options={[
+            ...CONDITION_CHOICES.filter(({ value }) => value !== asset.condition || value === 'good'),
+            { value: UNCHANGED, label: `Leave as ${CONDITION_LABELS[asset.condition].toLowerCase()}` },
+          ]}
+        />
+      )}
+      <TextField control={form.control} name="reason" label="Note (optional)" multiline />
+    </FormSheet>
+  );
+}
