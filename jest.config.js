@@ -20,6 +20,7 @@ function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [, babel] = Object.entries(preset.transform).find(([files]) => new RegExp(files).test('a.ts'));
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.tsx'],

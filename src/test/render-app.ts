@@ -26,12 +26,12 @@ export async function renderApp(path: string, email?: string): Promise<void> {
 /** Waits for a control and presses it. The last one drawn is the uppermost, as in a sheet over its page. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   const control = (await screen.findAllByRole(role, { name })).at(-1)!;
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label: string, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await act(async () => void fireEvent.changeText(input, text));
 }
 
 /** Test Ring on the stand-in, with its outline, the sectors T1, T2 and T3, and one member in each role. */
