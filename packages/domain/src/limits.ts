@@ -6,6 +6,7 @@ export const LIMITS = {
   tableFileBytes: 20 * MB,
   unpackedFileBytes: 100 * MB,
   registerRows: 50_000,
+  sectorsPerImport: 200,
   gripRows: 200_000,
   outlineFilePoints: 50_000,
   /** A longer outline is thinned to this when it is read, because every device holds it. */

@@ -8,6 +8,9 @@ import { mediaRoutes } from './media';
 import { openApiRoute } from './openapi/openapi-route';
 import { passkeyRoutes } from './passkeys';
 import { recordRoutes } from './records';
+import { gripRoutes } from './grip';
+import { outlineRoute } from './outline';
+import { registerRoutes } from './register';
 import type { Route } from './route';
 
 /** Every HTTP route. The router, the API's description and the access test are all made from this list. */
@@ -17,7 +20,10 @@ export const ALL_ROUTES: readonly Route[] = [
   ...authRoutes,
   ...passkeyRoutes,
   ...circuitRoutes,
+  outlineRoute,
   ...assetRoutes,
+  ...registerRoutes,
+  ...gripRoutes,
   ...recordRoutes,
   ...commandRoutes,
   ...mediaRoutes,

@@ -1,0 +1,18 @@
+import { commands, LIMITS, requireRecord } from '@racetrack/domain';
+import { chooseOutline } from '@racetrack/domain/files';
+import { runs } from '../lib/circuits/operation';
+import { readShapes } from '../lib/files/read-outline';
+import { memberRoute, write, type Route } from './route';
+
+export const outlineRoute: Route = memberRoute({
+  method: 'PUT',
+  path: '/circuits/:circuitId/outline',
+  summary: "Set the circuit's outline from a GeoJSON, GPX, KML or KMZ file",
+  audience: 'admin',
+  file: LIMITS.tableFileBytes,
+  async handle(call) {
+    const { lengthM } = requireRecord(call.records, 'circuit', call.circuitId);
+    const outline = chooseOutline(readShapes(call.bytes), lengthM);
+    return (await write(call, runs('circuit.update', commands['circuit.update'], { outline }))).answer;
+  },
+});
