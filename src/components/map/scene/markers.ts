@@ -24,7 +24,7 @@ const ON_TRACK_M = 3;
  * From afar the track is drawn wider than it is, and would swallow what stands beside it.
  * So pins step outwards, each on its own side, until the zoom gives them room.
  */
-export function standClear(spot: Spot, radiusPx: number, pxPerM: number): PlanePoint {
+function standClear(spot: Spot, radiusPx: number, pxPerM: number): PlanePoint {
   const stepM = (LEAST_TRACK_WIDTH_PX / 2 + GAP_PX + radiusPx) / pxPerM - spot.offsetM;
   if (spot.offsetM < ON_TRACK_M || stepM <= 0) return spot;
   return { x: spot.x + spot.outX * stepM, y: spot.y + spot.outY * stepM };

@@ -44,7 +44,7 @@ const BAND_COLOURS: Record<GripBand, ColourToken> = {
 /** With no fix for this long, nobody knows which way the inspector went. */
 const ROUTE_GAP_MS = 60_000;
 
-export function splitRoute(route: readonly RoutePoint[]): { runs: RoutePoint[][]; gaps: RoutePoint[][] } {
+function splitRoute(route: readonly RoutePoint[]): { runs: RoutePoint[][]; gaps: RoutePoint[][] } {
   const runs: RoutePoint[][] = [];
   const gaps: RoutePoint[][] = [];
   route.forEach((point, n) => {
