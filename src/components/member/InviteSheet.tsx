@@ -1,28 +1,19 @@
 import { useForm } from 'react-hook-form';
-import { AppButton, FormMessage, Sheet, showToast, TextField } from '@/components/ui';
-import { useSave } from '@/hooks/use-save';
+import { FormSheet, showToast, TextField } from '@/components/ui';
 import { useSubmit } from '@/hooks/use-submit';
 import { RoleField, type MemberValues } from './RoleField';
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
   const submit = useSubmit();
   const form = useForm<MemberValues>({ defaultValues: { email: '', role: 'inspector' } });
-  const invite = useSave(form, async (values) => {
-    const { email } = await submit('member.invite', values);
-    showToast(`Invited ${email}`);
-    onClose();
-  });
   return (
-    <Sheet
+    <FormSheet
       title="Invite a member"
+      form={form}
+      draftKey="member/new"
+      saveLabel="Send invitation"
+      onSave={async (values) => showToast(`Invited ${(await submit('member.invite', values)).email}`)}
       onClose={onClose}
-      dirty={form.formState.dirtyFields.email}
-      footer={
-        <>
-          <FormMessage control={form.control} />
-          <AppButton grow label="Send invitation" onPress={invite.run} busy={invite.busy} />
-        </>
-      }
     >
       <TextField
         control={form.control}
@@ -33,6 +24,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         autoCorrect={false}
       />
       <RoleField control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

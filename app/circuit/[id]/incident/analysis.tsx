@@ -1,0 +1,1 @@
+export { IncidentAnalysisPage as default } from '@/components/incident/IncidentAnalysisPage';

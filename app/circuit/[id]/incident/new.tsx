@@ -1,0 +1,1 @@
+export { NewIncidentPage as default } from '@/components/incident/NewIncidentPage';
