@@ -15,7 +15,8 @@ export function isDiskFull(error: unknown): boolean {
 const OUTAGE_CODES =
   /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY).*|(08|53|57|58)\w{3}|25006|25P03|55000|3D000|ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 /** `pg` gives these faults no code. */
-const OUTAGE_MESSAGES = /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+const OUTAGE_MESSAGES =
+  /Connection terminated|timeout exceeded when trying to connect|Query read timeout|is not queryable/;
 
 export function isOutage(error: unknown): boolean {
   return OUTAGE_CODES.test(codeOf(error)) || (error instanceof Error && OUTAGE_MESSAGES.test(error.message));

@@ -4,6 +4,9 @@ import pg from 'pg';
 /** Bounds what each connection keeps prepared. Statements beyond it are parsed at each use. */
 const PREPARED_STATEMENTS = 300;
 
+/** A database that vanished without a word would otherwise hold requests until TCP gives up. */
+const ANSWER_WITHIN_MS = 30_000;
+
 export function connectionOptions(url: string): pg.ClientConfig {
   return {
     connectionString: url,
@@ -20,7 +23,8 @@ export function connectionOptions(url: string): pg.ClientConfig {
 const leaveToQueries = (): void => {};
 
 export function postgresDialect(url: string): Dialect {
-  const pool = new pg.Pool({ ...connectionOptions(url), idleTimeoutMillis: 300_000 });
+  // In pipeline mode `pg` drops a connection whose query timed out. Otherwise it would be lent out again, still stuck.
+  const pool = new pg.Pool({ ...connectionOptions(url), idleTimeoutMillis: 300_000, pipeline: true });
   pool.on('error', leaveToQueries).on('connect', (client) => client.on('error', leaveToQueries));
 
   const names = new Map<string, string>();
@@ -29,14 +33,20 @@ export function postgresDialect(url: string): Dialect {
     return names.get(text);
   }
 
+  function configFor(text: string, values: unknown[]): pg.QueryConfig & { query_timeout?: number } {
+    if (values.length > 0)
+      return { text, values, name: statementName(text), query_timeout: ANSWER_WITHIN_MS };
+    // Other statements without values belong to migrations, which may take long or wait for another instance's.
+    return /^(begin|commit|rollback)$/.test(text) ? { text, query_timeout: ANSWER_WITHIN_MS } : { text };
+  }
+
   // Kysely tells connections apart by the identity of these objects.
   const preparing = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
     let connection = preparing.get(client);
     if (!connection) {
-      const query = (text: string, values: unknown[]) =>
-        client.query({ text, values, name: values.length > 0 ? statementName(text) : undefined });
+      const query = (text: string, values: unknown[]) => client.query(configFor(text, values));
       // Kysely's type also has a form of `query` for cursors, which nothing here uses.
       connection = {
         query,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AnyRecord, AuditEntry, Entity, Member, RecordEvent, RecordOf, Report } from '@racetrack/domain';
 import { sql } from 'kysely';
 import { bulkInserter, compileOnce, SLOT } from './compiled';
@@ -68,15 +69,21 @@ export class RecordStorage {
     return (await this.statements.head(this.db, circuitId))[0];
   }
 
-  async lock(trx: Database, circuitId: string): Promise<Head | undefined> {
-    return (await this.statements.lock(trx, circuitId))[0];
-  }
-
-  async create(trx: Database, id: string, head: Head): Promise<void> {
+  /** A circuit that does not exist gets its row here, at `seq` 0: two who create it at once then clash on that row. */
+  async lock(trx: Database, id: string): Promise<Head> {
+    const [found] = await this.statements.lock(trx, id);
+    if (found) return found;
+    const head = { seq: 0, epoch: randomUUID() };
     await trx
       .insertInto('circuits')
       .values({ id, ...head })
       .execute();
+    return head;
+  }
+
+  /** Takes back the row of a circuit that was not created after all. */
+  async forget(trx: Database, id: string): Promise<void> {
+    await trx.deleteFrom('circuits').where('id', '=', id).execute();
   }
 
   async advance(trx: Database, circuitId: string, seq: number): Promise<void> {

@@ -23,7 +23,8 @@ const ID_NAMESPACE = 'b7c1e0a4-52d3-4f6e-9a18-3c64d0e7f295';
 
 /** The same id from the same name, on every host. */
 export function derivedId(name: string): string {
-  return nameBasedUuid(name, ID_NAMESPACE);
+  // Given text, the library throws on half of a surrogate pair, as in a name cut off inside an emoji.
+  return nameBasedUuid(new TextEncoder().encode(name), ID_NAMESPACE);
 }
 
 const NOUNS: Partial<Record<Entity, string>> = {

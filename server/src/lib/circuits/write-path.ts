@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurnOfLoop } from 'node:timers/promises';
 import { idTaken } from '@racetrack/domain';
 import { isWriteConflict } from '../../db/faults';
@@ -54,13 +53,8 @@ export class WritePath {
 
   private async settle(copy: CircuitCopy, group: Waiting[], isRetry = false): Promise<void> {
     try {
-      const { batch, epoch, replies } = await this.db
-        .transaction()
-        .execute((trx) => this.perform(trx, copy, group));
-      if (batch.commits.length > 0) {
-        copy.epoch = epoch;
-        this.circuits.publish(copy, batch.commits);
-      }
+      const { batch, replies } = await this.db.transaction().execute((trx) => this.perform(trx, copy, group));
+      if (batch.commits.length > 0) this.circuits.publish(copy, batch.commits);
       for (const reply of replies) reply();
     } catch (error) {
       // A clash has certainly rolled back. Alone, each write then stands or falls by itself.
@@ -72,8 +66,7 @@ export class WritePath {
 
   private async perform(trx: Database, copy: CircuitCopy, group: Waiting[]) {
     const head = await this.storage.lock(trx, copy.id);
-    if (!head) copy.restart('');
-    else if (head.seq !== copy.seq || head.epoch !== copy.epoch) await this.circuits.catchUp(copy, head, trx);
+    if (head.seq !== copy.seq || head.epoch !== copy.epoch) await this.circuits.catchUp(copy, head, trx);
 
     const keys = group.flatMap(({ request: { account, writeKey } }): [string, string][] =>
       writeKey ? [[account.id, writeKey.key]] : [],
@@ -88,15 +81,14 @@ export class WritePath {
       }
     });
 
-    const epoch = head?.epoch ?? randomUUID();
     if (batch.commits.length > 0) {
-      if (head) await this.storage.advance(trx, copy.id, batch.seq);
-      else await this.storage.create(trx, copy.id, { seq: batch.seq, epoch });
+      await this.storage.advance(trx, copy.id, batch.seq);
       const events = batch.commits.flatMap((commit) => commit.events);
       await this.storage.putRecords(trx, copy.id, events);
       await this.storage.addAudit(trx, batch.auditEntries());
     }
+    if (batch.seq === 0) await this.storage.forget(trx, copy.id);
     await this.keys.add(trx, batch.newKeys);
-    return { batch, epoch, replies };
+    return { batch, replies };
   }
 }
