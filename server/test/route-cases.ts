@@ -23,6 +23,10 @@ const ALL = ROLES;
 const ADMIN = ['admin'] as const;
 const INSPECTORS = ['admin', 'inspector'] as const;
 
+const CONTENT = Buffer.from('Delivery note');
+const SURVEY = { surveyedOn: '2026-05-01', provider: 'Synthetic' };
+const GRIP_FILE = Buffer.from('distance_m,lat,lng,mu\n0,52.07,-1.01,0.4\n60,52.0705,-1.01,0.7');
+
 const unique = () => randomUUID().slice(0, 8);
 const idOf = async (made: Promise<any>): Promise<string> => (await made).id;
 
@@ -49,7 +53,7 @@ const mediaFields = ({ id }: StaffedCircuit) => ({
   circuitId: id,
   kind: 'file',
   mime: 'text/plain',
-  sizeBytes: 5,
+  sizeBytes: CONTENT.length,
 });
 const media = (ring: StaffedCircuit) => idOf(ring.assignee.post('/media', mediaFields(ring)));
 
@@ -71,6 +75,25 @@ const on = (
 
 async function archivedAsset(ring: StaffedCircuit) {
   return idOf(ring.admin.delete(`${ring.path}/assets/${await asset(ring)}`));
+}
+
+async function uploadedMedia(ring: StaffedCircuit) {
+  return idOf(ring.assignee.put(`/media/${await media(ring)}/content`, CONTENT));
+}
+
+const survey = ({ admin, path }: StaffedCircuit) =>
+  idOf(admin.post(`${path}/grip?${new URLSearchParams(SURVEY)}`, GRIP_FILE));
+
+let outlines = 0;
+/** A triangle of about the lap's length, never the same twice. */
+function outlineFile() {
+  const coordinates = [
+    [0, 0],
+    [0.015, 0],
+    [0.007 + ++outlines / 1e5, 0.013],
+    [0, 0],
+  ];
+  return Buffer.from(JSON.stringify({ type: 'LineString', coordinates }));
 }
 
 async function entry(ring: StaffedCircuit) {
@@ -178,6 +201,16 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
     mediaIds: [await media(ring)],
   })),
 
+  'PUT C/outline': plain(ADMIN, outlineFile),
+  'POST C/assets/import': plain(ADMIN, () => Buffer.from(`code,type,sector\n${unique()},kerb,T1`)),
+  'GET C/assets/export': plain(ADMIN),
+  'GET C/grip': plain(ALL),
+  'GET C/grip/:surveyId': on('surveyId', survey, ALL),
+  'POST C/grip': { may: ADMIN, prepare: () => ({ query: SURVEY, body: GRIP_FILE }) },
+
+  'GET /media/:mediaId': on('mediaId', media, ALL),
+  'PUT /media/:mediaId/content': on('mediaId', media, ['admin', 'assignee'], () => CONTENT),
+  'GET /media/:mediaId/content': on('mediaId', uploadedMedia, ALL),
   'POST /media': plain(ALL, mediaFields),
   'DELETE /media/:mediaId': on('mediaId', media, ['admin', 'assignee']),
 };
