@@ -1,6 +1,7 @@
 import { counted } from '@racetrack/domain';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useForm } from 'react-hook-form';
+import { PasskeyList } from '@/components/passkey/PasskeyList';
 import {
   AppButton,
   askToConfirm,
@@ -67,6 +68,7 @@ export function AccountPage() {
       footer={<AppButton grow kind="secondary" icon={LogOut} label="Sign out" onPress={leave.run} />}
     >
       <NamePanel />
+      <PasskeyList />
       <Panel>
         <SwitchRow
           label="Daylight"

@@ -4,6 +4,7 @@ import { AppButton, ButtonRow, FormMessage, showToast, TextField } from '@/compo
 import { useSave } from '@/hooks/use-save';
 import { useSession } from '@/hooks/use-session';
 import { useTask } from '@/hooks/use-task';
+import { usePasskeyOffer } from '@/store/passkey-offer';
 import { SignInFrame } from './SignInFrame';
 
 const CODE_DIGITS = 6;
@@ -22,6 +23,7 @@ export function CodeStep({ email, onChangeAddress }: { email: string; onChangeAd
         ? fieldRefusal('code', error.message)
         : error;
     });
+    usePasskeyOffer.setState(true);
   });
   const resend = useTask(async () => {
     await requestCode(email);

@@ -1,6 +1,7 @@
 import { emailField, parseInput } from '@racetrack/domain';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
+import { PasskeySignIn } from '@/components/passkey/PasskeySignIn';
 import { AppButton, FormMessage, Notice, TextField } from '@/components/ui';
 import { useSave } from '@/hooks/use-save';
 import { useSession } from '@/hooks/use-session';
@@ -42,6 +43,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
       />
       <FormMessage control={form.control} />
       <AppButton label="Send code" onPress={send.run} busy={send.busy} />
+      <PasskeySignIn />
     </SignInFrame>
   );
 }

@@ -5,6 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
+import { PasskeyOffer } from '@/components/passkey/PasskeyOffer';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { AppButton, BlankState, BusyState, GlyphButton, Page } from '@/components/ui';
 import { useBackend } from '@/hooks/use-backend';
@@ -74,6 +75,7 @@ export function CircuitListPage() {
       footer={circuits.length > 0 && <AppButton grow kind="secondary" {...create} />}
     >
       {content()}
+      <PasskeyOffer />
     </Page>
   );
 }

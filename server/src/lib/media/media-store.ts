@@ -4,6 +4,7 @@ import { link, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs
 import { dirname, join } from 'node:path';
 import { groupDigits, Refusal, type Media } from '@racetrack/domain';
 import { HOUR_MS } from '../clock';
+import { syncFolder } from '../disk';
 import { checkedType } from './content-type';
 import { thumbnailOf } from './thumbnail';
 
@@ -14,13 +15,6 @@ export function checkLength(length: number, { sizeBytes }: Media): void {
   if (length > sizeBytes) throw new Refusal('too_large', `The upload is too large: ${announced}.`);
   if (length < sizeBytes)
     throw new Refusal('bad_file', `The upload is incomplete: ${announced}, and ${groupDigits(length)} came.`);
-}
-
-/** Makes the names in a folder last through a power cut. Windows cannot open a folder, and does not need to. */
-async function syncFolder(path: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
 }
 
 /** The files under `DATA_DIR/media`, which several instances may share. A file is whole or absent. */
