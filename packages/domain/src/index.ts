@@ -36,6 +36,7 @@ export * from './records/relations';
 export * from './records/store';
 export * from './records/types';
 export * from './refusal';
+export * from './report';
 export * from './standing';
 export * from './text';
 export * from './typed-number';

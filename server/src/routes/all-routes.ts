@@ -11,6 +11,7 @@ import { recordRoutes } from './records';
 import { gripRoutes } from './grip';
 import { outlineRoute } from './outline';
 import { registerRoutes } from './register';
+import { reportRoutes } from './reports';
 import type { Route } from './route';
 
 /** Every HTTP route. The router, the API's description and the access test are all made from this list. */
@@ -24,6 +25,7 @@ export const ALL_ROUTES: readonly Route[] = [
   ...assetRoutes,
   ...registerRoutes,
   ...gripRoutes,
+  ...reportRoutes,
   ...recordRoutes,
   ...commandRoutes,
   ...mediaRoutes,

@@ -5,7 +5,7 @@ import type { RouteRequest } from './types';
 
 /** A request fails after this long with no byte moving, so a slow line still gets a large page through. */
 const STALL_MS = 15_000;
-/** The server is silent while it reads a large file. */
+/** The server is silent while it reads a large file or writes a report. */
 const FILE_STALL_MS = 120_000;
 
 /** The failure that an answer other than 2xx stands for. One that our server did not write is no refusal. */
@@ -27,7 +27,7 @@ export async function exchange(url: string, request: RouteRequest): Promise<Axio
   let timer: ReturnType<typeof setTimeout> | undefined;
   const restartTimer = () => {
     clearTimeout(timer);
-    timer = setTimeout(() => stall.abort(), request.file ? FILE_STALL_MS : STALL_MS);
+    timer = setTimeout(() => stall.abort(), request.file || request.slow ? FILE_STALL_MS : STALL_MS);
   };
   restartTimer();
   const response = await axios

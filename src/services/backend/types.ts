@@ -66,6 +66,8 @@ export interface RouteRequest {
   /** The answer is text, such as CSV, in place of JSON. */
   text?: boolean;
   headers?: Record<string, string>;
+  /** The server may work for long before it answers. */
+  slow?: boolean;
 }
 
 /** Adds the routes that work only with a connection: files, media, passkeys, reports and the audit log. */

@@ -8,7 +8,7 @@ const WOULD_RUN = /^'*[=+\-@\t\r＝＋－＠]/;
 const NEEDS_QUOTES = /[",;\t\r\n]/;
 
 /** Without this mark, Excel reads UTF-8 as the computer's own code page. */
-export const CSV_START = '\uFEFF';
+const CSV_START = '\uFEFF';
 
 function csvCell(value: CsvValue): string {
   if (typeof value !== 'string') return String(value ?? '');

@@ -1,5 +1,9 @@
+import { dayInZone } from '../calendar';
 import { INSPECTION_ITEMS } from '../checklist';
+import { importSurvey } from '../files/grip-import';
 import { positionOf, roundPosition } from '../geometry/plane';
+import { sectorHolds } from '../geometry/sectors';
+import { GRIP_SEGMENT_M } from '../grip';
 import type { CheckResult, IncidentType } from '../vocabulary';
 import { anyAsset, sectorIdAt } from './register';
 import { reportFault } from './repairs';
@@ -9,6 +13,13 @@ const WALK_DAYS_AGO = 2.2;
 const WALK_DAYS = 1.5 / 24;
 const ROUTE_STEP_M = 15;
 const WALKING_MS_PER_M = 1000;
+
+const READING_STEP_M = 10;
+const SOUND_MU = 0.7;
+const WORN_STRETCHES = [
+  { startM: 850, endM: 950, mu: 0.39 },
+  { startM: 2100, endM: 2300, mu: 0.53 },
+];
 
 const INCIDENT_STORIES: readonly [IncidentType, string][] = [
   ['off_track', 'Ran wide under braking and rejoined through the run-off.'],
@@ -75,10 +86,39 @@ function logImpact(script: Script, assetCount: number): void {
   });
 }
 
+function surveyGrip(script: Script): void {
+  const { track } = script;
+  const rows = Array.from({ length: Math.floor(track.lengthM / READING_STEP_M) }, (_, step) => {
+    const distanceM = step * READING_STEP_M;
+    const usual = WORN_STRETCHES.find((stretch) => sectorHolds(stretch, distanceM))?.mu ?? SOUND_MU;
+    const mu = Math.round((usual + 0.03 * Math.sin(distanceM / 170) + 0.01 * Math.sin(step)) * 100) / 100;
+    return {
+      line: step + 2,
+      overflows: false,
+      cells: { distance_m: distanceM, ...track.positionAt(distanceM), mu },
+    };
+  });
+  const { id: originId } = script.runAs('grip.import', importSurvey, {
+    surveyedOn: dayInZone(script.at, 'UTC'),
+    provider: 'Synthetic survey',
+    table: { rows },
+  });
+  const { startM } = WORN_STRETCHES[0]!;
+  const endM = startM + GRIP_SEGMENT_M;
+  script.run('action.create', {
+    title: 'Retexture the polished patch',
+    origin: 'grip',
+    originId,
+    startM,
+    endM,
+  });
+}
+
 export function scheduleEvents(script: Script, assetCount: number, incidentCount: number): void {
   const walkId = script.idOf('walk');
   script.schedule(WALK_DAYS_AGO, () => walkTheLap(script, assetCount, walkId));
   script.schedule(WALK_DAYS_AGO - WALK_DAYS, () => script.run('walk.publish', { walkId }));
+  script.schedule(9, () => surveyGrip(script));
   script.schedule(4, () => logImpact(script, assetCount));
   for (let past = 1; past < incidentCount; past++)
     script.schedule(script.dice.between(5, 80), () => logPastIncident(script));

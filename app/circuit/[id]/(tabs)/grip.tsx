@@ -1,0 +1,1 @@
+export { GripTab as default } from '@/components/grip/GripTab';
