@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readJson, ROOT, runTool, step } from './run.mjs';
+import { completeServiceWorker } from './service-worker.mjs';
 
 /**
  * @typedef {object} Part
@@ -44,10 +45,14 @@ export const WEB = {
   folder: 'dist/web',
   sources: [
     ...['app', 'src', 'assets', 'public', 'plugins', 'tsconfig.json'],
+    'scripts/lib/service-worker.mjs',
     ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts'],
     ...SHARED_SOURCES,
   ],
-  build: (folder) => exportApp(folder, ['--platform', 'web']),
+  build(folder) {
+    exportApp(folder, ['--platform', 'web']);
+    completeServiceWorker(join(ROOT, folder));
+  },
 };
 
 /**

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Overlays } from '@/components/ui/Overlays';
 import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useOfflineShell } from '@/hooks/use-offline-shell';
 import { navigatorTheme, paperTheme } from '@/theme/library-themes';
 import { usePaletteName } from '@/theme/use-palette';
 
@@ -18,6 +19,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: FAIL_WHEN_OFFLINE, mutations: FAIL_WHEN_OFFLINE } }),
   );
+  useOfflineShell();
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <QueryClientProvider client={queries}>
