@@ -14,5 +14,3 @@ export function useSubmit(): Submit {
   const { id } = useCircuit().circuit;
   return useCallback((name, input) => engine.submit(id, name, input), [engine, id]);
 }
-
-export { useSubmit as useSubmitOnline };

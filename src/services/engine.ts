@@ -62,7 +62,11 @@ export class SyncEngine<Server extends Backend = HttpBackend> implements SyncCon
       this.stop();
       options.onUnauthorised();
     });
-    this.outbox = new Outbox(this);
+    this.outbox = new Outbox(this, (circuitId, { kind }) => {
+      const replica = this.circuits.get(circuitId)?.replica;
+      // A refusal means that the server knows something that this device does not.
+      void (kind === 'refused' ? replica?.pull() : replica?.save());
+    });
     this.circuitList = new CircuitList(this, this.outbox, (id) => this.circuit(id).replica.pull());
     this.outbox.onDiscarded(({ name, circuitId }) => {
       if (name === 'circuit.create') void this.circuitList.remove(circuitId);

@@ -24,7 +24,7 @@ export function RefusalNotice({ recordId }: { recordId: string }) {
           tone="monitor"
           title={`Waiting: ${titleOf(write)}`}
           message={message}
-          action={review}
+          action={{ label: 'Take it back', onPress: () => dismiss.run(key) }}
         />
       );
     }

@@ -23,5 +23,3 @@ export class NotStored extends WordedError {
 export function isPassing(error: unknown): boolean {
   return !(error instanceof Refusal) || error.status >= 500 || error.status === 429 || error.status === 401;
 }
-
-export { explainError as messageOf } from '@/utils/explain-error';

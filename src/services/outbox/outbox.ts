@@ -1,7 +1,7 @@
 import { untilAborted, type SyncContext } from '../context';
 import { planDiscard } from './dependants';
 import { isUnsent, type QueuedWrite } from './queued-write';
-import { Sender } from './sender';
+import { Sender, type OnAnswer } from './sender';
 import { StoredQueue } from './stored-queue';
 
 const WAITING = { kind: 'waiting' } as const;
@@ -13,9 +13,9 @@ export class Outbox {
   private readonly sender: Sender;
   private readonly discardListeners = new Set<(write: QueuedWrite) => void>();
 
-  constructor(context: SyncContext) {
+  constructor(context: SyncContext, onAnswer: OnAnswer) {
     this.queue = new StoredQueue(context);
-    this.sender = new Sender(context, this.queue);
+    this.sender = new Sender(context, this.queue, onAnswer);
     this.state = this.queue.state;
     const { signal, tabs, connection } = context;
     // A tab may close before it has sent what it saved.
@@ -41,8 +41,7 @@ export class Outbox {
 
   /** Takes in what other tabs stored while this one slept. */
   async reload(): Promise<void> {
-    await this.queue.reload();
-    void this.sender.wake();
+    await this.thenSend(this.queue.reload());
   }
 
   subscribe(listener: () => void): () => void {
@@ -63,8 +62,7 @@ export class Outbox {
   async add(write: Omit<QueuedWrite, 'order' | 'state'>): Promise<void> {
     // The clock orders the writes of two tabs, and the count keeps that order when the clock is set back.
     const order = Math.max(Date.now(), (this.writes.at(-1)?.order ?? 0) + 1);
-    await this.queue.put({ ...write, order, state: WAITING });
-    void this.sender.wake();
+    await this.thenSend(this.queue.put({ ...write, order, state: WAITING }));
   }
 
   /** Resolves when all that can be sent now has been tried. */
@@ -81,24 +79,21 @@ export class Outbox {
   async retry(key: string, input?: QueuedWrite['input']): Promise<void> {
     const write = this.queue.find(key);
     if (write?.state.kind !== 'refused') return;
-    await this.queue.put({ ...write, input: input ?? write.input, state: WAITING });
-    void this.sender.wake();
+    await this.thenSend(this.queue.put({ ...write, input: input ?? write.input, state: WAITING }));
   }
 
   async discard(key: string): Promise<void> {
     const write = this.queue.find(key);
     if (!write || !isUnsent(write)) return;
     const { dropped, unlinked } = planDiscard(this.writes, write);
-    for (const dependant of unlinked) await this.queue.put(dependant);
-    await this.queue.remove(dropped.map((gone) => gone.key));
+    for (const dependant of unlinked) await this.thenSend(this.queue.put(dependant));
+    await this.thenSend(this.queue.remove(dropped.map((gone) => gone.key)));
     for (const listener of this.discardListeners) dropped.forEach((gone) => listener(gone));
-    void this.sender.wake();
   }
 
   /** For acknowledged writes that a server, restored from a backup, may no longer hold. */
   async sendAgain(writes: readonly QueuedWrite[]): Promise<void> {
-    await Promise.all(writes.map(({ key }) => this.queue.mark(key, WAITING)));
-    void this.sender.wake();
+    await this.thenSend(Promise.all(writes.map(({ key }) => this.queue.mark(key, WAITING))));
   }
 
   /** Lets go of the acknowledged writes that a stored replica holds. */
@@ -107,5 +102,10 @@ export class Outbox {
       (write) => write.circuitId === circuitId && write.state.kind === 'sent' && write.state.seq <= cursor,
     );
     if (confirmed.length > 0) await this.queue.remove(confirmed.map(({ key }) => key));
+  }
+
+  /** The sender also repairs what a failed change left in storage. */
+  private async thenSend(change: Promise<unknown>): Promise<void> {
+    await change.finally(() => void this.sender.wake());
   }
 }

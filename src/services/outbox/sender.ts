@@ -10,6 +10,8 @@ import type { StoredQueue } from './stored-queue';
 /** A write that the server fails on this often is held, so that it cannot keep a critical finding from going. */
 const FAULTS_BEFORE_HOLD = 5;
 
+export type OnAnswer = (circuitId: string, state: WriteState) => void;
+
 interface Setbacks {
   count: number;
   /** When a held write is next tried, in epoch milliseconds. */
@@ -26,6 +28,7 @@ export class Sender {
   constructor(
     private readonly context: SyncContext,
     private readonly queue: StoredQueue,
+    private readonly onAnswer: OnAnswer,
   ) {
     untilAborted(context.signal, () => clearTimeout(this.timer));
   }
@@ -63,12 +66,16 @@ export class Sender {
 
   private async drain(): Promise<void> {
     await this.queue.load();
+    // Also first, because with no signal the loop below never ends in a repair.
+    await this.queue.repair().catch(() => {});
     while (!this.context.signal.aborted) {
       const write = this.sendable().find((candidate) => this.dueAt(candidate) <= Date.now());
-      if (!write) return;
+      if (!write) return this.queue.repair();
       // Another tab may have sent, fixed or discarded it.
-      if (write.state.kind === 'waiting' && (await this.queue.reread(write.key))) continue;
-      await this.queue.mark(write.key, await this.deliver(write));
+      if (await this.queue.reread(write.key)) continue;
+      const state = await this.deliver(write);
+      await this.queue.mark(write.key, state);
+      this.onAnswer(write.circuitId, state);
     }
   }
 

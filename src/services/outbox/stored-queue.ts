@@ -14,14 +14,16 @@ export class StoredQueue {
   readonly state = createStore<{ writes: readonly QueuedWrite[] }>(() => ({ writes: [] }));
   private readonly prefix: string;
   private readonly inTurn = createTurns();
-  private loaded = false;
+  /** Keys on which storage failed, before or after it wrote. Memory has the last word on them until `repair`. */
+  private readonly inDoubt = new Set<string>();
+  /** Another tab has changed something that this one has not read. */
+  private isBehind = true;
 
   constructor(private readonly context: SyncContext) {
     this.prefix = storageKeys(context.account.id).outbox;
     const hear = (storageKey: string) => {
-      // A failed read is made up for by the next `reload`.
-      if (storageKey.startsWith(this.prefix))
-        this.reread(storageKey.slice(this.prefix.length)).catch(() => {});
+      if (!storageKey.startsWith(this.prefix)) return;
+      this.reread(storageKey.slice(this.prefix.length)).catch(() => (this.isBehind = true));
     };
     untilAborted(context.signal, context.tabs.onAnnounced(hear));
   }
@@ -34,21 +36,29 @@ export class StoredQueue {
     return this.writes.find((write) => write.key === key);
   }
 
-  async load(): Promise<void> {
-    if (!this.loaded) await this.reload();
+  /** Resolves once memory holds all that this tab has heard of. */
+  load(): Promise<void> {
+    return this.inTurn(async () => {
+      if (!this.isBehind) return;
+      const stored = await readAllJson<QueuedWrite>(this.context.storage, this.prefix);
+      const isInDoubt = ({ key }: QueuedWrite) => this.inDoubt.has(key);
+      const writes = [...stored.filter((write) => !isInDoubt(write)), ...this.writes.filter(isInDoubt)].sort(
+        byOrder,
+      );
+      this.isBehind = false;
+      if (!sameValue(writes, this.writes)) this.state.setState({ writes });
+    });
   }
 
   reload(): Promise<void> {
-    return this.inTurn(async () => {
-      const writes = (await readAllJson<QueuedWrite>(this.context.storage, this.prefix)).sort(byOrder);
-      this.loaded = true;
-      if (!sameValue(writes, this.writes)) this.state.setState({ writes });
-    });
+    this.isBehind = true;
+    return this.load();
   }
 
   /** Takes in what another tab has done to one write. Resolves to whether it had changed. */
   reread(key: string): Promise<boolean> {
     return this.inTurn(async () => {
+      if (this.inDoubt.has(key)) return false;
       const stored = await readJson<QueuedWrite>(this.context.storage, this.prefix + key);
       const changed = !sameValue(stored, this.find(key) ?? null);
       if (changed) this.show([key], stored);
@@ -56,44 +66,53 @@ export class StoredQueue {
     });
   }
 
-  /** Adds or replaces a write. It shows only once it is stored. */
+  /** Adds or replaces a write. It shows only once it is stored. Throws `NotStored`. */
   put(write: QueuedWrite): Promise<void> {
     return this.inTurn(async () => {
-      try {
-        await this.store(write);
-      } catch (error) {
-        // Storage may fail after it has written, and a write reported as not saved must not come back.
-        if (!this.find(write.key))
-          await this.context.storage.remove([this.prefix + write.key]).catch(() => {});
-        throw new NotStored(error);
-      }
+      await this.store([write.key], write);
       this.show([write.key], write);
     });
   }
 
-  /** Records the server's word even where storage is full: at worst the write is sent again, which is harmless. */
+  /** Throws `NotStored`. */
+  remove(keys: readonly string[]): Promise<void> {
+    return this.inTurn(async () => {
+      await this.store(keys, null);
+      this.show(keys, null);
+    });
+  }
+
+  /** Records the server's word even where storage is full. A restart then sends the write again, which is harmless. */
   mark(key: string, state: WriteState): Promise<void> {
     return this.inTurn(async () => {
       const write = this.find(key);
       if (!write || sameValue(write.state, state)) return;
       const marked = { ...write, state };
       this.show([key], marked);
-      await this.store(marked).catch(() => {});
+      await this.store([key], marked).catch(() => {});
     });
   }
 
-  remove(keys: readonly string[]): Promise<void> {
+  /** Makes storage agree with memory, so that a write reported as not saved does not come back. Throws `NotStored`. */
+  repair(): Promise<void> {
     return this.inTurn(async () => {
-      const storageKeysOfWrites = keys.map((key) => this.prefix + key);
-      await this.context.storage.remove(storageKeysOfWrites);
-      for (const storageKey of storageKeysOfWrites) this.context.tabs.announce(storageKey);
-      this.show(keys, null);
+      for (const key of [...this.inDoubt]) await this.store([key], this.find(key) ?? null);
     });
   }
 
-  private async store(write: QueuedWrite): Promise<void> {
-    await writeJson(this.context.storage, this.prefix + write.key, write);
-    this.context.tabs.announce(this.prefix + write.key);
+  private async store(keys: readonly string[], write: QueuedWrite | null): Promise<void> {
+    const { storage, tabs } = this.context;
+    try {
+      if (write) await writeJson(storage, this.prefix + write.key, write);
+      else await storage.remove(keys.map((key) => this.prefix + key));
+    } catch (error) {
+      for (const key of keys) this.inDoubt.add(key);
+      throw new NotStored(error);
+    }
+    for (const key of keys) {
+      this.inDoubt.delete(key);
+      tabs.announce(this.prefix + key);
+    }
   }
 
   private show(replacedKeys: readonly string[], write: QueuedWrite | null): void {

@@ -38,6 +38,8 @@ export class CircuitData {
   private isOpen = false;
   private overlay = new Draft(new RecordStore());
   private replayed: QueuedWrite[] = [];
+  /** What the overlay lies on. */
+  private base: unknown[] = [];
   private replayTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -45,7 +47,7 @@ export class CircuitData {
     private readonly outbox: Outbox,
     readonly circuitId: string,
   ) {
-    this.replica = new Replica(context, outbox, circuitId, () => this.replaySoon());
+    this.replica = new Replica(context, outbox, circuitId, () => this.followReplica());
     this.close = outbox.subscribe(() => this.followOutbox());
     // The sender keeps trying an outbox that cannot be read now, and its writes show when it can.
     this.opened = Promise.allSettled([this.replica.opened, outbox.load()]).then(() => {
@@ -81,9 +83,16 @@ export class CircuitData {
     else if (writes.length > this.replayed.length) this.layOver(writes.slice(this.replayed.length));
   }
 
-  private replaySoon(): void {
+  private currentBase(): unknown[] {
+    const { copy, historyReady } = this.replica;
+    return [copy, copy?.position, historyReady];
+  }
+
+  private followReplica(): void {
     if (!this.isOpen) return;
-    if (this.replayed.length <= LONG_OUTBOX) this.replay();
+    if (this.currentBase().every((part, i) => part === this.base[i]))
+      this.state.setState({ availability: this.availabilityOf(this.overlay) });
+    else if (this.replayed.length <= LONG_OUTBOX) this.replay();
     else this.replayTimer ??= setTimeout(() => this.replay(), REPLAY_GAP_MS);
   }
 
@@ -92,6 +101,7 @@ export class CircuitData {
     this.replayTimer = undefined;
     const { copy } = this.replica;
     this.overlay = new Draft(copy?.position.whole ? copy.records : new RecordStore());
+    this.base = this.currentBase();
     this.replayed = [];
     this.layOver(this.unconfirmed());
   }

@@ -19,6 +19,9 @@ interface Fetch {
   afresh: boolean;
 }
 
+/** Storage that fails this often is taken as damaged, and only the server can replace what it held. */
+const MOST_READS = 3;
+
 /** Keeps one circuit's confirmed records in step with the server and with the device's storage. */
 export class Replica {
   copy: Copy | null = null;
@@ -34,6 +37,7 @@ export class Replica {
   private fetch: Fetch | null = null;
   /** A stored part was unreadable, so the copy is fetched again. */
   private damaged = false;
+  private failedReads = 0;
   private pulling = false;
   /** The first changes of a command, as the socket brought them. */
   private partial = { events: [] as RecordEvent[], count: 0 };
@@ -45,7 +49,7 @@ export class Replica {
     private readonly onChange: () => void,
   ) {
     this.archive = new Archive(context, circuitId);
-    this.opened = new Promise((resolve) => void this.open(resolve));
+    this.opened = this.open();
   }
 
   get cursor(): number {
@@ -60,6 +64,7 @@ export class Replica {
   /** Fetches all that changed. Never rejects: see `failure` and `denied`. */
   readonly pull = coalesced(async () => {
     await this.opened;
+    if (!this.copy && this.failedReads > 0 && this.failedReads < MOST_READS) await this.open();
     const before = { failed: this.failure !== null, denied: this.denied };
     this.pulling = true;
     try {
@@ -80,7 +85,8 @@ export class Replica {
   receive(message: Exclude<LiveMessage, { ready: true }>): void {
     const { copy, partial } = this;
     const reached = this.cursor + partial.count;
-    if (message.seq <= reached) return;
+    // With nothing new, a heartbeat is the moment to try again a save that failed.
+    if (message.seq <= reached) return void this.save();
     if (!copy || this.pulling || this.needsPull || !('last' in message) || message.seq !== reached + 1) {
       void this.pull();
       return;
@@ -92,7 +98,7 @@ export class Replica {
   }
 
   /** Forgets the circuit, for a user who has lost access to it. Their unsent writes stay in the outbox. */
-  async drop(): Promise<void> {
+  private async drop(): Promise<void> {
     this.copy = this.fetch = null;
     this.denied = true;
     this.onChange();
@@ -110,11 +116,15 @@ export class Replica {
       if (copy === this.copy && copy.position.whole)
         await this.outbox.forgetUpTo(this.circuitId, copy.storedCursor);
     } catch {
-      // The records stay in memory, their writes stay in the outbox, and the next change tries again.
+      // The records stay in memory, their writes stay in the outbox, and the next call tries again.
     }
   });
 
-  private async open(onShown: () => void): Promise<void> {
+  private open(): Promise<void> {
+    return new Promise((resolve) => void this.read(resolve));
+  }
+
+  private async read(onShown: () => void): Promise<void> {
     const records = new RecordStore();
     try {
       await this.archive.read({
@@ -122,10 +132,14 @@ export class Replica {
         onCurrent: (position, updates) => {
           records.apply(updates);
           this.copy = new Copy(position, records, position.cursor);
+          this.historyReady = false;
           onShown();
+          this.onChange();
         },
       });
+      this.failedReads = 0;
     } catch {
+      this.failedReads += 1;
       this.damaged = this.copy?.records === records;
     }
     this.historyReady = !this.damaged;
