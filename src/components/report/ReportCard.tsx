@@ -10,7 +10,13 @@ import { showDay } from '@/utils/format';
 
 const CLOSED_WORDS = { revoked: 'Revoked', expired: 'Expired' };
 
-export function ReportCard({ report }: { report: Report }) {
+interface ReportCardProps {
+  report: Report;
+  /** The link at the server's public address, which may not be the one by which this device reaches it. */
+  publicUrl?: string;
+}
+
+export function ReportCard({ report, publicUrl }: ReportCardProps) {
   const backend = useBackend();
   const catchUp = useCatchUp();
   const byline = useByline();
@@ -21,7 +27,7 @@ export function ReportCard({ report }: { report: Report }) {
 
   const open = useTask(() => openURL(url));
   const share = useTask(async () => {
-    if ((await shareLink(`${circuit.name}: history from ${range}`, url)) === 'copied')
+    if ((await shareLink(`${circuit.name}: history from ${range}`, publicUrl ?? url)) === 'copied')
       showToast('Link copied');
   });
   const revoke = useTask(async () => {

@@ -1,5 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { compareText, dayInZone, REPORT_LINK_DAYS, reportFields, shiftDay } from '@racetrack/domain';
+import {
+  compareText,
+  dayInZone,
+  REPORT_LINK_DAYS,
+  reportFields,
+  shiftDay,
+  type Page as Listed,
+  type Report,
+} from '@racetrack/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -25,13 +34,24 @@ export function ReportsPage() {
   const catchUp = useCatchUp();
   const { circuit, paths } = useCircuit();
   const reports = [...useRecords('report')].sort((a, b) => compareText(b.createdAt, a.createdAt));
+  const path = `/circuits/${circuit.id}/exports`;
+  const links = useQuery({
+    queryKey: [path, reports.length],
+    queryFn: () =>
+      backend.request<Listed<Report & { url: string }>>({
+        method: 'GET',
+        path,
+        query: { limit: reports.length },
+      }),
+    enabled: reports.length > 0,
+  });
   const [today] = useState(() => dayInZone(Date.now(), circuit.timeZone));
   const form = useForm({
     resolver: zodResolver(reportFields),
     defaultValues: { from: shiftDay(today, 1 - USUAL_RANGE_DAYS), to: today },
   });
   const create = useSave(form, async (body) => {
-    await backend.request({ method: 'POST', path: `/circuits/${circuit.id}/exports`, body, slow: true });
+    await backend.request({ method: 'POST', path, body, slow: true });
     await catchUp();
     showToast('The report is ready to share');
   });
@@ -59,7 +79,11 @@ export function ReportsPage() {
       <SectionTitle title="Reports" aside={`Days in ${circuit.timeZone}`} />
       {reports.length === 0 && <AppText tone="muted">None yet. Choose the days, then create one.</AppText>}
       {reports.map((report) => (
-        <ReportCard key={report.id} report={report} />
+        <ReportCard
+          key={report.id}
+          report={report}
+          publicUrl={links.data?.items.find(({ id }) => id === report.id)?.url}
+        />
       ))}
     </Page>
   );

@@ -81,7 +81,7 @@ export function readRegisterRows(
 ): RegisterRows {
   const result: RegisterRows = { rows: [], rejected: [], dateQuestion: null };
   const sectors = new Map(sectorsInOrder(records).map((sector) => [sectorKey(sector.name), sector]));
-  const assets = new Map(records.all('asset').map((asset) => [foldText(asset.code), asset]));
+  const assets = new Map(records.all('asset').map((asset) => [foldText(tidyText(asset.code)), asset]));
   const firstLines = new Map<string, number>();
   const readMetres = lapMetresReader(table.rows);
   const readDay = dayReader(

@@ -1,7 +1,7 @@
 import { groupDigits, LIMITS, Refusal, type LngLat } from '@racetrack/domain';
 import type { Shape } from '@racetrack/domain/files';
 import { gpx, kml } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
+import { DOMParser, type Document } from '@xmldom/xmldom';
 import { decodeText, isZip } from './text';
 import { unzipParts } from './unzip';
 
@@ -11,6 +11,7 @@ const MOST_MARKUP = 6 * LIMITS.outlineFilePoints;
 const DEEPEST_NESTING = 10;
 
 const badFile = (message: string) => new Refusal('bad_file', message);
+const badPoint = () => badFile('A line in the file has a point that is not a pair of numbers.');
 
 function listOf(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
@@ -20,7 +21,7 @@ function toLine(coordinates: unknown): LngLat[] {
   return listOf(coordinates).map((position) => {
     const [lng, lat] = listOf(position);
     if (typeof lng === 'number' && typeof lat === 'number') return [lng, lat];
-    throw badFile('A line in the file has a point that is not a pair of numbers.');
+    throw badPoint();
   });
 }
 
@@ -65,14 +66,28 @@ function fromJson(text: string): unknown {
   }
 }
 
+/** The library would pass over a point that it cannot read, and so cut a corner unseen. */
+function checkGpxPoints(document: Document): void {
+  for (const tag of ['trkpt', 'rtept']) {
+    for (const point of Array.from(document.getElementsByTagName(tag))) {
+      if (!['lat', 'lon'].every((name) => Number.isFinite(Number(point.getAttribute(name) || NaN))))
+        throw badPoint();
+    }
+  }
+}
+
 function fromXml(text: string): unknown {
   checkMarkup(text, /<[^/]|\d,[-\d.]+\s/g);
   try {
     // Slips that leave the points whole, such as a bare & in a name, are passed over. Fatal ones throw.
     const document = new DOMParser({ onError() {} }).parseFromString(text, 'text/xml');
-    return document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document);
-  } catch {
-    throw badFile('The GPX or KML file is damaged or cut short. Save it again.');
+    if (document.documentElement?.localName !== 'gpx') return kml(document);
+    checkGpxPoints(document);
+    return gpx(document);
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : badFile('The GPX or KML file is damaged or cut short. Save it again.');
   }
 }
 
