@@ -40,19 +40,22 @@ export async function boxOf(page: Page, part: string) {
   return box;
 }
 
-/** An outline's size in metres, and how far a position lies from its north-west corner. */
-export function measureOutline(outline: LngLat[], position: LatLng = toLatLng(outline[0]!)) {
-  const points = outline.map((point) => planeAt(position).toPoint(toLatLng(point)));
+/** An outline's size in metres, and how far a position lies from its top left, going by the map's north arrow. */
+export async function measureOutline(page: Page, outline: LngLat[], position = toLatLng(outline[0]!)) {
+  const turned = await page.getByRole('img', { name: 'North is to the right' }).last().isVisible();
+  const points = outline
+    .map((point) => planeAt(position).toPoint(toLatLng(point)))
+    .map(({ x, y }) => (turned ? { x: y, y: -x } : { x, y }));
   const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [eastM, southM] = [-Math.min(...xs), Math.max(...ys)];
-  return { eastM, southM, widthM: Math.max(...xs) + eastM, heightM: southM - Math.min(...ys) };
+  const [rightM, downM] = [-Math.min(...xs), Math.max(...ys)];
+  return { rightM, downM, widthM: Math.max(...xs) + rightM, heightM: downM - Math.min(...ys) };
 }
 
 /** A position's pixel, worked out from where the outline is drawn and not from the map's own camera. */
 export async function pixelOf(page: Page, outline: LngLat[], position: LatLng) {
   const box = await boxOf(page, 'outline');
-  const { eastM, southM, widthM, heightM } = measureOutline(outline, position);
-  return { x: box.x + (eastM / widthM) * box.width, y: box.y + (southM / heightM) * box.height };
+  const { rightM, downM, widthM, heightM } = await measureOutline(page, outline, position);
+  return { x: box.x + (rightM / widthM) * box.width, y: box.y + (downM / heightM) * box.height };
 }
 
 export async function tapAt(page: Page, outline: LngLat[], position: LatLng): Promise<void> {

@@ -1,22 +1,13 @@
-import { ASSET_TYPE_LABELS, groupDigits, type Sector } from '@racetrack/domain';
-import { useState } from 'react';
+import { ASSET_TYPE_LABELS } from '@racetrack/domain';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { MediaField } from '@/components/media/MediaField';
-import { SectorSheet } from '@/components/sector/SectorSheet';
+import { SectorField } from '@/components/sector/SectorField';
 import { CalendarField, ChoiceField, choicesFrom, TextField } from '@/components/ui';
-import { useSectors } from '@/hooks/use-sectors';
-import { showMetres } from '@/utils/format';
 import type { AssetValues } from './asset-values';
 import { SectorMismatch } from './SectorMismatch';
 
 const TYPES = choicesFrom(ASSET_TYPE_LABELS);
-
-const toChoice = ({ id, name, startM, endM }: Sector) => ({
-  value: id,
-  label: name,
-  detail: `${groupDigits(startM)} to ${showMetres(endM)}`,
-});
 
 interface AssetFieldsProps {
   form: UseFormReturn<AssetValues>;
@@ -26,8 +17,6 @@ interface AssetFieldsProps {
 
 /** Everything about an asset but its position. */
 export function AssetFields({ form: { control }, onSectorPicked }: AssetFieldsProps) {
-  const sectors = useSectors();
-  const [addingSector, setAddingSector] = useState(false);
   const [position, sectorId] = useWatch({ control, name: ['position', 'sectorId'] });
   return (
     <>
@@ -41,12 +30,10 @@ export function AssetFields({ form: { control }, onSectorPicked }: AssetFieldsPr
           autoCorrect={false}
           className="flex-1"
         />
-        <ChoiceField
+        <SectorField
           control={control}
           name="sectorId"
           label="Sector"
-          options={sectors.map(toChoice)}
-          add={{ label: 'Add sector', onPress: () => setAddingSector(true) }}
           onPick={(picked) => picked && onSectorPicked(picked)}
           className="flex-1"
         />
@@ -61,9 +48,6 @@ export function AssetFields({ form: { control }, onSectorPicked }: AssetFieldsPr
       />
       <TextField control={control} name="notes" label="Notes (optional)" multiline />
       <MediaField control={control} name="mediaIds" label="Photos" kinds={['photo']} />
-      {addingSector && (
-        <SectorSheet onSaved={({ id }) => onSectorPicked(id)} onClose={() => setAddingSector(false)} />
-      )}
     </>
   );
 }

@@ -1,31 +1,19 @@
 import { parseInput, type Asset } from '@racetrack/domain';
-import Archive from 'lucide-react-native/icons/archive';
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { AppButton, BlankState, Page } from '@/components/ui';
+import { AppButton } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useFormDraft } from '@/hooks/use-form-draft';
-import { useGoBack } from '@/hooks/use-go-back';
-import { useRecord } from '@/hooks/use-records';
+
 import { useSave } from '@/hooks/use-save';
 import { useSubmit } from '@/hooks/use-submit';
 import { assetEditRules, editsBetween, valuesOf, type AssetValues } from './asset-values';
 import { AssetFormPage } from './AssetFormPage';
 
-export function EditAssetPage({ assetId }: { assetId: string }) {
-  const { paths } = useCircuit();
-  const asset = useRecord('asset', assetId);
-  if (asset) return <AssetEditor key={asset.id} asset={asset} />;
-  return (
-    <Page title="Edit asset" back={paths.home()}>
-      <BlankState icon={Archive} title="This asset is not here" message="Go back, and find it in the list." />
-    </Page>
-  );
-}
-
-function AssetEditor({ asset }: { asset: Asset }) {
+export function EditAssetPage({ asset }: { asset: Asset }) {
   const detail = useCircuit().paths.asset(asset.id);
-  const goBack = useGoBack(detail);
+  const router = useRouter();
   const submit = useSubmit();
   const [opened] = useState(() => valuesOf(asset));
   const form = useForm<AssetValues>({ defaultValues: opened });
@@ -35,7 +23,7 @@ function AssetEditor({ asset }: { asset: Asset }) {
     const edits = editsBetween(opened, parseInput(assetEditRules, values));
     if (Object.keys(edits).length > 0) await submit('asset.update', { ...edits, assetId: asset.id });
     draft.clear();
-    goBack();
+    router.dismissTo(detail);
   });
 
   return (

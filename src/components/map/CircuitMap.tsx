@@ -33,7 +33,7 @@ export function CircuitMap<Pin extends MapPin = MapPin>(props: CircuitMapProps<P
     <View testID="map-frame" className="overflow-hidden bg-surface" style={style} onLayout={measure}>
       {laid && size && (
         <MapFrame
-          key={JSON.stringify(laid.ground.origin)}
+          key={JSON.stringify([laid.ground.origin, laid.ground.turned])}
           {...frame}
           {...laid}
           sectors={sectors}

@@ -19,13 +19,16 @@ import { worstAlongLap, worstNear, type LapBins } from './lap-bins';
 import { describeLength, roundLength } from './viewport';
 
 const HEIGHT_PX = 50;
-const GUTTER_PX = 14;
+const MARGIN_PX = 16;
+/** The margin, and room for the letters L and R. */
+const GUTTER_PX = 30;
 const BIN_PX = 4;
 const MOST_BINS = 200;
 /** The two rows grow away from this line, as the two sides do from the track. */
 const MIDLINE_PX = 17;
 /** Worse is taller, so the strip can be read without its colours. */
-const BAR_PX: Record<Condition, number> = { good: 6, monitor: 9, poor: 12, failed: 15 };
+const BAR_PX: Record<Condition, number> = { good: 5, monitor: 8, poor: 12, failed: 16 };
+const BAR_OPACITY: Record<Condition, number> = { good: 0.55, monitor: 0.8, poor: 1, failed: 1 };
 const FINGER_BINS = 3;
 const ZOOM_SPAN_M = 160;
 
@@ -39,7 +42,7 @@ interface LapStripProps {
 /** The lap unrolled: the worst condition at each distance, driver's left above and driver's right below. */
 export const LapStrip = memo(function LapStrip({ assets, places, lengthM, onPick }: LapStripProps) {
   const [width, setWidth] = useState(0);
-  const lapPx = width - GUTTER_PX;
+  const lapPx = width - GUTTER_PX - MARGIN_PX;
   const binCount = Math.max(1, Math.min(MOST_BINS, Math.floor(lapPx / BIN_PX)));
   const bins = useMemo(
     () => worstAlongLap(assets, places.lapPositionOf, lengthM, binCount),
@@ -59,7 +62,12 @@ export const LapStrip = memo(function LapStrip({ assets, places, lengthM, onPick
     const worst = worstNear(bins, Math.floor(((n + 0.5) / targets) * binCount), binCount / targets / 2);
     const [from, to] = [n, n + 1].map((end) => groupDigits((end / targets) * lengthM));
     const state = worst.condition ? `worst ${CONDITION_LABELS[worst.condition].toLowerCase()}` : 'no assets';
-    const aimedBin = (px: number): number => Math.floor((n / targets + px / lapPx) * binCount);
+    // The targets run on into the margins, so that a finger can miss the first and last bars too.
+    const aimedBin = (px: number): number =>
+      Math.max(
+        0,
+        Math.min(binCount - 1, Math.floor((((n * width) / targets + px - GUTTER_PX) / lapPx) * binCount)),
+      );
     return (
       <Tappable
         key={n}
@@ -79,14 +87,12 @@ export const LapStrip = memo(function LapStrip({ assets, places, lengthM, onPick
     <View
       role="group"
       aria-label="Condition along the lap"
-      className="mx-4"
+
       style={{ height: HEIGHT_PX }}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
     >
       {lapPx > 0 && <StripDrawing bins={bins} lapPx={lapPx} lengthM={lengthM} />}
-      <View className="absolute inset-0 flex-row" style={{ paddingLeft: GUTTER_PX }}>
-        {Array.from({ length: targets }, renderTarget)}
-      </View>
+      <View className="absolute inset-0 flex-row">{Array.from({ length: targets }, renderTarget)}</View>
     </View>
   );
 });
@@ -106,7 +112,7 @@ function StripDrawing({ bins, lapPx, lengthM }: { bins: LapBins; lapPx: number; 
         );
       })
       .join('');
-  const tickM = roundLength((lengthM * 120) / lapPx);
+  const tickM = roundLength((lengthM * 100) / lapPx);
   const ticks = Array.from(
     { length: Math.floor((lengthM * (1 - 20 / lapPx)) / tickM) + 1 },
     (_, n) => n * tickM,
@@ -114,10 +120,10 @@ function StripDrawing({ bins, lapPx, lengthM }: { bins: LapBins; lapPx: number; 
   const text = { fill: palette.muted, fontFamily: FONTS.regular, fontSize: 10 };
   return (
     <Svg aria-hidden width={lapPx + GUTTER_PX} height={HEIGHT_PX}>
-      <SvgText x={0} y={MIDLINE_PX - 2} {...text}>
+      <SvgText x={MARGIN_PX} y={MIDLINE_PX - 2} {...text}>
         L
       </SvgText>
-      <SvgText x={0} y={MIDLINE_PX + 9} {...text}>
+      <SvgText x={MARGIN_PX} y={MIDLINE_PX + 9} {...text}>
         R
       </SvgText>
       {[null, ...CONDITIONS].map((condition) => (
@@ -126,7 +132,7 @@ function StripDrawing({ bins, lapPx, lengthM }: { bins: LapBins; lapPx: number; 
           testID={`lap-strip-${condition ?? 'empty'}`}
           d={barsOf(condition)}
           stroke={palette[condition ?? 'line']}
-          strokeOpacity={condition === 'good' ? 0.55 : 1}
+          strokeOpacity={condition ? BAR_OPACITY[condition] : 1}
           strokeWidth={binPx - 1}
         />
       ))}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minus from 'lucide-react-native/icons/minus';
+import MoveRight from 'lucide-react-native/icons/move-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import type { Camera } from './use-camera';
 import { describeLength, roundLength, zoomBy, type Viewport } from './viewport';
 
 const LONGEST_SCALE_BAR_PX = 80;
+const SMALL_PRINT = { fontSize: 11, lineHeight: 14 };
 
 interface MapButtonProps {
   icon: LucideIcon;
@@ -36,11 +38,13 @@ interface MapControlsProps {
   home: Viewport;
   /** Down the right edge, and not along the bottom one. */
   upright: boolean;
+  /** North is to the right. */
+  turned: boolean;
   /** Further buttons. */
   children?: ReactNode;
 }
 
-export function MapControls({ camera, home, upright, children }: MapControlsProps) {
+export function MapControls({ camera, home, upright, turned, children }: MapControlsProps) {
   const { view, goal, flyTo } = camera;
   const zoom = (factor: number) => () => flyTo(zoomBy(goal ?? view, factor));
   const barM = roundLength(LONGEST_SCALE_BAR_PX / view.pxPerM);
@@ -49,17 +53,29 @@ export function MapControls({ camera, home, upright, children }: MapControlsProp
     Math.hypot(view.x - home.x, view.y - home.y) * view.pxPerM < SIZES.target / 2;
   return (
     <>
-      <View aria-hidden testID="map-scale" className="pointer-events-none absolute bottom-2 left-4">
-        <AppText
-          variant="caption"
-          tone="soft"
-          allowFontScaling={false}
-          style={{ fontSize: 11, lineHeight: 14 }}
-        >
+      <View
+        aria-hidden
+        testID="map-scale"
+        className="pointer-events-none absolute bottom-1 left-3 rounded-md bg-surface p-1"
+      >
+        <AppText variant="caption" tone="soft" allowFontScaling={false} style={SMALL_PRINT}>
           {describeLength(barM)}
         </AppText>
         <View className="h-1 border-x border-b border-muted" style={{ width: barM * view.pxPerM }} />
       </View>
+      {turned && (
+        <View
+          accessible
+          role="img"
+          aria-label="North is to the right"
+          className="pointer-events-none absolute left-3 top-1 flex-row items-center gap-0.5 rounded-md bg-surface p-1"
+        >
+          <AppText variant="tag" tone="soft" allowFontScaling={false} style={SMALL_PRINT}>
+            N
+          </AppText>
+          <Glyph icon={MoveRight} size={14} />
+        </View>
+      )}
       <View className={`absolute bottom-0 right-1 ${upright ? '' : 'flex-row'}`}>
         {!isHome && (
           <MapButton icon={Maximize} label="Show the whole circuit" onPress={() => flyTo({ ...home })} />

@@ -25,7 +25,7 @@ export interface MapBehaviour<Pin extends MapPin> {
   onTap?: (tap: MapTap<Pin>) => void;
   /** Makes the chosen pin draggable. */
   onChosenMove?: (position: LatLng) => void;
-  /** False for a still picture, with no labels or buttons. */
+  /** False for a still picture, with no buttons. A still close-up has no labels either. */
   interactive?: boolean;
   /** Further `MapButton`s. */
   buttons?: ReactNode;
@@ -52,7 +52,7 @@ export function MapFrame<Pin extends MapPin>(props: MapFrameProps<Pin>) {
   const upright = useMemo(() => hasRoomBeside(extent, home, size), [extent, home, size]);
   const camera = useCamera(ground, size, home, focus);
   const view = interactive ? camera.drawn : (camera.goal ?? camera.view);
-  const scene = useScene(ground, interactive ? sectors : null, props, view.pxPerM);
+  const scene = useScene(ground, interactive || !focus ? sectors : null, props, view.pxPerM);
   const description = useMemo(() => describeMap(label, scene.markers), [label, scene.markers]);
   const positionAt = (point: PlanePoint): LatLng => roundPosition(ground.plane.toPosition(point));
 
@@ -68,6 +68,7 @@ export function MapFrame<Pin extends MapPin>(props: MapFrameProps<Pin>) {
     const { pxPerM } = camera.view;
     props.onTap?.({
       position: positionAt(point),
+      pxPerM,
       pins: pinsUnder(scene.markers, point, pxPerM),
       segment: segmentUnder(props.grip ?? [], ground, point, pxPerM),
     });
@@ -83,7 +84,7 @@ export function MapFrame<Pin extends MapPin>(props: MapFrameProps<Pin>) {
   return (
     <>
       <MapRenderer {...{ ground, scene, size, camera, description, handle }} onTap={reportTap} />
-      <MapControls camera={camera} home={home} upright={upright}>
+      <MapControls camera={camera} home={home} upright={upright} turned={ground.turned}>
         {props.buttons}
       </MapControls>
     </>

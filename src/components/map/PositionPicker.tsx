@@ -11,7 +11,7 @@ import {
   type Side,
 } from '@racetrack/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Ruler from 'lucide-react-native/icons/ruler';
+
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppButton, AppText, ButtonRow } from '@/components/ui';
@@ -20,13 +20,16 @@ import { useRecords } from '@/hooks/use-records';
 import { useSectors } from '@/hooks/use-sectors';
 import { describeAccuracy, type Fix } from '@/services/device/fix';
 import { CircuitMap } from './CircuitMap';
-import type { MapFocus } from './map-types';
+import type { MapFocus, MapTap } from './map-types';
 import { DistanceSheet } from './picker/DistanceSheet';
 import { useFixOffer } from './picker/use-fix-offer';
 import { WhereQuestion } from './picker/WhereQuestion';
 import { useCircuitAnchor } from './use-ground';
 
 const LEAST_HEIGHT = 220;
+/** Below this scale a finger covers the whole track, so a tap also zooms in for a second, exact one. */
+const COARSE_PX_PER_M = 0.5;
+const REFINING_SPAN_M = 200;
 /** Further than this from the circuit, the user is probably at a desk. */
 const AWAY_M = 5000;
 /** A pin further than this from the outline is more likely a slip than an asset. */
@@ -103,6 +106,11 @@ export function PositionPicker(props: PositionPickerProps) {
     onChange(position, suggestFor(position, typedM));
   }
 
+  function placeByTap({ position, pxPerM }: MapTap): void {
+    move(position);
+    if (pxPerM < COARSE_PX_PER_M) setFocus({ position, spanM: REFINING_SPAN_M });
+  }
+
   function placeByDistance(distanceM: number, side: Side): void {
     const position = track!.positionAt(distanceM, side);
     move(position, distanceM % circuit.lengthM);
@@ -138,7 +146,7 @@ export function PositionPicker(props: PositionPickerProps) {
           stretch={value ? null : sector}
           focus={focus}
           onChosenMove={move}
-          onTap={({ position }) => move(position)}
+          onTap={placeByTap}
         />
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -176,7 +184,7 @@ export function PositionPicker(props: PositionPickerProps) {
           <AppButton
             grow
             kind="secondary"
-            icon={Ruler}
+
             label="Metres"
             spokenLabel="Type metres and side"
             onPress={() => setTyping(true)}

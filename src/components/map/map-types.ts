@@ -29,6 +29,8 @@ export type MapFocus = { position: LatLng; spanM?: number } | { range: LapRange 
 
 export interface MapTap<Pin extends MapPin = MapPin> {
   position: LatLng;
+  /** The map's scale at the time, which tells how exact the tap can be. */
+  pxPerM: number;
   /** Every pin under the finger, merged ones included, worst first. */
   pins: Pin[];
   segment: GripSegment | null;

@@ -1,6 +1,6 @@
 import type { PlanePoint } from '@racetrack/domain';
 
-/** The plane's point at the middle of the map, and the scale. North is up. */
+/** The plane's point at the middle of the map, and the scale. */
 export interface Viewport extends PlanePoint {
   pxPerM: number;
 }

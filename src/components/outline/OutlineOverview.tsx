@@ -108,7 +108,7 @@ export function OutlineOverview({ onTool, store }: OutlineOverviewProps) {
             <ListRow
               icon={Repeat}
               title="Reverse the direction"
-              subtitle="The arrow must point the way that cars race"
+              subtitle="The arrow shows how cars race"
               onPress={reverse.run}
             />
           </>

@@ -7,7 +7,9 @@ import { useRecordsView } from '@/hooks/use-records';
 import { SectorSheet } from './SectorSheet';
 
 /** Picks a sector. An Admin can add one without leaving the form. */
-export function SectorField<Values extends FieldValues>(props: FieldProps<Values>) {
+export function SectorField<Values extends FieldValues>(
+  props: FieldProps<Values> & { onPick?: (sectorId: string | null) => void },
+) {
   const { actor } = useCircuit();
   const records = useRecordsView();
   const { field } = useController(props);
@@ -22,7 +24,15 @@ export function SectorField<Values extends FieldValues>(props: FieldProps<Values
         options={sectors.map(({ id, name }) => ({ value: id, label: name }))}
         add={mayManage(actor) ? { label: 'Add sector', onPress: () => setAdding(true) } : undefined}
       />
-      {adding && <SectorSheet onSaved={({ id }) => field.onChange(id)} onClose={() => setAdding(false)} />}
+      {adding && (
+        <SectorSheet
+          onSaved={({ id }) => {
+            field.onChange(id);
+            props.onPick?.(id);
+          }}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </>
   );
 }

@@ -105,8 +105,10 @@ export const LabelSource = memo(function LabelSource({ ground, items }: LayerPro
   );
 });
 
-export const MarkerSource = memo(function MarkerSource(props: LayerProps<Marker> & { pxPerM: number }) {
-  const { ground, items, pxPerM } = props;
+export const MarkerSource = memo(function MarkerSource(
+  props: LayerProps<Marker> & { pxPerM: number; opacity: number },
+) {
+  const { ground, items, pxPerM, opacity } = props;
   const palette = usePalette();
   const shape = collect(items, pointOn(ground), (marker) => ({
     icon: layerId(marker.condition),
@@ -142,6 +144,7 @@ export const MarkerSource = memo(function MarkerSource(props: LayerProps<Marker>
             // A mark fills about five sixths of its box.
             iconSize: ['*', ['get', 'radius'], 2.4 / ICON_PX],
             iconAllowOverlap: true,
+            iconOpacity: opacity,
             textField: ['get', 'count'],
             textOffset: [0.9, -0.9],
             textOptional: true,

@@ -13,6 +13,7 @@ import { fromZoom, toZoom } from './scale';
 
 /** Barriers and gravel show on imagery, and on no street map. */
 const SATELLITE_STYLE = 'mapbox://styles/mapbox/satellite-v9';
+const WEST = 270;
 /** Mapbox's terms require both. They stand above the scale bar, clear of the buttons. */
 const LOGO_POSITION = { bottom: 34, left: 12 };
 const ATTRIBUTION_POSITION = { bottom: 34, left: 104 };
@@ -33,6 +34,7 @@ export function MapboxRenderer(props: MapboxRendererProps) {
   const stopAt = (view: Viewport) => ({
     centerCoordinate: toLngLat(plane.toPosition(view)),
     zoomLevel: toZoom(view.pxPerM, origin.lat),
+    heading: ground.turned ? WEST : 0,
   });
   const [opening] = useState(() => stopAt(camera.view));
 
@@ -79,7 +81,12 @@ export function MapboxRenderer(props: MapboxRendererProps) {
       <StrokeSources ground={ground} items={scene.strokes} />
       <HeatSource ground={ground} items={scene.heat} />
       <LabelSource ground={ground} items={scene.labels} />
-      <MarkerSource ground={ground} items={scene.markers} pxPerM={camera.drawn.pxPerM} />
+      <MarkerSource
+        ground={ground}
+        items={scene.markers}
+        opacity={scene.markerOpacity}
+        pxPerM={camera.drawn.pxPerM}
+      />
       <DiscSources ground={ground} items={scene.discs} />
       {handle && (
         <PointAnnotation
@@ -96,7 +103,7 @@ export function MapboxRenderer(props: MapboxRendererProps) {
   );
 }
 
-/** A layer cannot be dragged, so this one annotation covers the chosen pin, with room for a finger. */
+/** A layer cannot be dragged, so this one annotation covers the chosen pin. A long press picks it up. */
 function DragHandle() {
   const palette = usePalette();
   const across = 2 * (CHOSEN_RADIUS_PX + CHOSEN_PIN.rimPx);

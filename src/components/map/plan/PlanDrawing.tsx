@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import type { Scene } from '../scene/use-scene';
 import { OVERSCAN } from '../use-camera';
 import { toScreen, type MapSize, type Viewport } from '../viewport';
@@ -44,7 +44,9 @@ export function PlanDrawing({ scene, size, view, drawn, squared }: PlanDrawingPr
         <StrokeLayer items={scene.strokes} {...canvas} />
         <HeatLayer items={scene.heat} {...canvas} />
         <LabelLayer items={scene.labels} {...canvas} />
-        <MarkerLayer items={scene.markers} {...canvas} />
+        <G opacity={scene.markerOpacity}>
+          <MarkerLayer items={scene.markers} {...canvas} />
+        </G>
         <DiscLayer items={scene.discs} {...canvas} />
       </Svg>
     </View>

@@ -30,14 +30,37 @@ export interface Heading extends PlanePoint {
 export interface Ground {
   origin: LatLng;
   plane: Plane;
+  /** North is to the right, and not up. */
+  turned: boolean;
   track: Track | null;
   ring: PlanePoint[];
   spotAt(position: LatLng): Spot;
   spotOf(pin: MapPin): Spot | null;
 }
 
+/** Maps here are wider than tall, so a lap this much taller than wide is laid on its side, on every screen alike. */
+const TURNING_RATIO = 1.3;
+
+function isTall(points: readonly PlanePoint[]): boolean {
+  const span = (values: number[]): number => Math.max(...values) - Math.min(...values);
+  return points.length > 0 && span(points.map(({ y }) => y)) > TURNING_RATIO * span(points.map(({ x }) => x));
+}
+
+function turnRight({ toPoint, toPosition }: Plane): Plane {
+  return {
+    toPoint(position) {
+      const { x: east, y: north } = toPoint(position);
+      return { x: north, y: -east };
+    },
+    toPosition: ({ x, y }) => toPosition({ x: -y, y: x }),
+  };
+}
+
 export function layGround(origin: LatLng, outline: LngLat[] | null, track: Track | null): Ground {
-  const plane = planeAt(origin);
+  const corners = (outline ?? []).map(toLatLng);
+  const northUp = planeAt(origin);
+  const turned = isTall(corners.map(northUp.toPoint));
+  const plane = turned ? turnRight(northUp) : northUp;
   const spots = new WeakMap<MapPin, Spot | null>();
 
   function spotAt(position: LatLng): Spot {
@@ -58,8 +81,7 @@ export function layGround(origin: LatLng, outline: LngLat[] | null, track: Track
     return spot;
   }
 
-  const ring = (outline ?? []).map((point) => plane.toPoint(toLatLng(point)));
-  return { origin, plane, track, ring, spotAt, spotOf };
+  return { origin, plane, turned, track, ring: corners.map(plane.toPoint), spotAt, spotOf };
 }
 
 export function headingAt(plane: Plane, track: Track, distanceM: number): Heading {

@@ -14,18 +14,23 @@ export const LABEL_SIZE_PX = 11;
 const LONGEST_LABEL = 16;
 const CHARACTER_WIDTH_PX = 6.4;
 /** Labels stand beyond the row of pins, whichever of these two is further out. */
-const CLEARANCE_PX = 19;
+const CLEARANCE_PX = 21;
 const CLEARANCE_M = 24;
 
 const shorten = (name: string): string =>
   [...name].length > LONGEST_LABEL ? `${[...name].slice(0, LONGEST_LABEL - 1).join('')}…` : name;
 
-/** Names the start and each sector on its more open side. A name with no room waits for a closer zoom. */
+function runsClockwise(ring: readonly PlanePoint[]): boolean {
+  return ring.slice(1).reduce((area, to, n) => area + (to.x - ring[n]!.x) * (to.y + ring[n]!.y), 0) > 0;
+}
+
+/** Names the start and each sector outside the lap, or else inside. A name with no room waits for a closer zoom. */
 export function placeLabels(ground: Ground, sectors: readonly Sector[], pxPerM: number): MapLabel[] {
   const { plane, track } = ground;
   if (!track) return [];
   const clearanceM = Math.max(CLEARANCE_M, CLEARANCE_PX / pxPerM);
   const halfHeightM = LABEL_SIZE_PX / 2 / pxPerM;
+  const outwards = runsClockwise(ground.ring) ? 1 : -1;
   const placed: LabelBox[] = [];
 
   const overlapsAnother = (box: LabelBox): boolean =>
@@ -53,10 +58,9 @@ export function placeLabels(ground: Ground, sectors: readonly Sector[], pxPerM: 
     const halfWidthM = (text.length * CHARACTER_WIDTH_PX) / 2 / pxPerM;
     const heading = headingAt(plane, track, distanceM);
     const outM = clearanceM + Math.abs(heading.dy) * halfWidthM + Math.abs(heading.dx) * halfHeightM;
-    const [best] = [outM, -outM]
+    const best = [outwards * outM, -outwards * outM]
       .map((leftM) => ({ ...stepFrom(heading, 0, leftM), id, text, halfWidthM }))
-      .filter((box) => roomAround(box) > 0.85 * clearanceM && !overlapsAnother(box))
-      .sort((a, b) => roomAround(b) - roomAround(a));
+      .find((box) => roomAround(box) > 0.85 * clearanceM && !overlapsAnother(box));
     if (best) placed.push(best);
   }
   return placed;

@@ -122,6 +122,23 @@ test('labels stand outside the lap, and those with no room wait for a closer zoo
   expect(placeLabels(ground, many, 4)).toHaveLength(81);
 });
 
+test('a tall lap is laid on its side, turned and never mirrored', () => {
+  const outline = [
+    [-1, 52],
+    [-1, 52.02],
+    [-0.995, 52.02],
+    [-1, 52],
+  ];
+  const { plane, turned } = layGround({ lat: 52, lng: -1 }, outline, null);
+  expect([turned, ground.turned]).toEqual([true, false]);
+  expect(plane.toPoint({ lat: 52.001, lng: -1 }).x).toBeCloseTo(111, 0);
+  expect(plane.toPoint({ lat: 52, lng: -0.999 }).y).toBeCloseTo(-69, 0);
+  expect(plane.toPosition(plane.toPoint({ lat: 52.001, lng: -0.999 }))).toEqual({
+    lat: expect.closeTo(52.001, 9),
+    lng: expect.closeTo(-0.999, 9),
+  });
+});
+
 describe('the viewport', () => {
   test('fits a whole outline, and zooms about the pointer', () => {
     const view = fitPoints(ground.ring, SIZE, 300);

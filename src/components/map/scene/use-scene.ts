@@ -13,6 +13,7 @@ export interface Scene<Pin extends MapPin = MapPin> {
   heat: PlanePoint[];
   labels: MapLabel[];
   markers: Marker<Pin>[];
+  markerOpacity: number;
   discs: Disc[];
 }
 
@@ -29,6 +30,8 @@ export function useScene<Pin extends MapPin>(
   const markers = useMemo(() => mergePins(pins ?? [], ground, pxPerM), [pins, ground, pxPerM]);
   return {
     markers,
+    // Other pins step back from the one that is being placed.
+    markerOpacity: chosen ? 0.55 : 1,
     strokes: useMemo(
       () => drawStrokes(ground, sectors ?? [], { route, grip, sketch, stretch }, pxPerM),
       [ground, sectors, route, grip, sketch, stretch, pxPerM],
