@@ -41,7 +41,7 @@ test('a viewer reads an asset, its finding and its action, and is offered no cha
   await openAs('viewer', paths.asset(wall.id));
   await press(/^Belt torn/);
   expect(await screen.findByText('Condition entry')).toBeOnTheScreen();
-  await press(/^TW-001: Belt torn/);
+  await press(/^Action open/);
   expect(await screen.findByText('Origin: Walk')).toBeOnTheScreen();
   expect(
     screen.queryByRole('button', { name: /Accept|Decline|Assign|Edit|Set condition|Create action/ }),

@@ -10,3 +10,8 @@
 * {
   scrollbar-color: var(--line) transparent;
 }
+
+/* A browser scrolls even a hidden overflow to reach a control, which would push a sliding sheet off the screen. */
+[role='dialog'] [style*='overflow-y: hidden'] {
+  overflow: clip !important;
+}

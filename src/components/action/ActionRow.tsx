@@ -1,6 +1,8 @@
 import {
   ACTION_STATUS_LABELS,
   dayInZone,
+  findingHeadline,
+  takesEvidence,
   isOpenAction,
   ORIGIN_LABELS,
   personName,
@@ -16,7 +18,7 @@ import { dueWords } from './action-words';
 
 interface ActionRowProps {
   action: Action;
-  /** An inset row stands beside the action's source, so it leaves the origin out. */
+  /** An inset row stands beside the action's source, so it does not repeat it. */
   kind?: RowKind;
   /** Called before the action opens, so that a sheet can close. */
   onOpen?: () => void;
@@ -28,34 +30,32 @@ export function ActionRow({ action, kind = 'card', onOpen }: ActionRowProps) {
   const records = useRecordsView();
   const due = dueWords(action, dayInZone(Date.now(), circuit.timeZone));
   const status = ACTION_STATUS_LABELS[action.status];
-  const isOpen = isOpenAction(action);
-  const assignee = action.assigneeId ? personName(records, action.assigneeId) : isOpen && 'unassigned';
+  const isUrgent = action.priority === 'urgent' && takesEvidence(action);
+  const assignee = action.assigneeId
+    ? personName(records, action.assigneeId)
+    : isOpenAction(action) && 'Unassigned';
 
   function open(): void {
     onOpen?.();
     router.push(paths.action(action.id));
   }
 
+  const isCard = kind === 'card';
+  const finding = records.get('finding', action.findingId ?? '');
+  const repeatsFinding = !isCard && finding && action.title.endsWith(findingHeadline(finding));
   return (
     <ListRow
       kind={kind}
-      title={action.title}
-      right={kind === 'card' ? <Pill label={ORIGIN_LABELS[action.origin]} /> : undefined}
+      title={repeatsFinding ? `Action ${status.toLowerCase()}` : action.title}
+      subtitle={dotted(!repeatsFinding && status, assignee)}
+      right={isCard ? <Pill label={ORIGIN_LABELS[action.origin]} /> : undefined}
       onPress={open}
     >
-      <AppText variant="caption" tone="soft">
-        {dotted(
-          kind === 'card' ? status : `Action ${status.toLowerCase()}`,
-          isOpen && action.priority === 'urgent' && 'urgent',
-          assignee,
-        )}
-        {due && ' · '}
-        {due && (
-          <AppText variant="caption" tone={due.tone}>
-            {due.text}
-          </AppText>
-        )}
-      </AppText>
+      {(due || isUrgent) && (
+        <AppText variant="caption" tone={due?.tone ?? 'monitor'}>
+          {dotted(isUrgent && 'Urgent', due?.text)}
+        </AppText>
+      )}
       <PendingMark recordId={action.id} />
     </ListRow>
   );

@@ -9,14 +9,13 @@ import {
 } from '@racetrack/domain';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { CONDITION_CHOICES } from '@/components/condition/condition-choices';
+import { CONDITION_STEPS } from '@/components/condition/condition-steps';
 import { MediaStrip } from '@/components/media/MediaStrip';
-import { ChipsField, FormSheet, Notice, showToast, TextField } from '@/components/ui';
+import { FormSheet, Notice, ScaleField, showToast, TextField } from '@/components/ui';
 import { useRecordsView } from '@/hooks/use-records';
 import { useSubmit } from '@/hooks/use-submit';
 
-const UNCHANGED = 'unchanged';
-const verifyForm = z.object({ condition: z.enum([...CONDITIONS, UNCHANGED]), reason: longTextField });
+const verifyForm = z.object({ condition: z.enum(CONDITIONS).optional(), reason: longTextField });
 
 export function VerifySheet({ action, onClose }: { action: Action; onClose: () => void }) {
   const records = useRecordsView();
@@ -26,7 +25,7 @@ export function VerifySheet({ action, onClose }: { action: Action; onClose: () =
   // One finished repair does not make an asset good while other work on it is open.
   const form = useForm<z.input<typeof verifyForm>>({
     resolver: zodResolver(verifyForm),
-    defaultValues: { condition: asset && others.length === 0 ? 'good' : UNCHANGED, reason: '' },
+    defaultValues: { condition: others.length > 0 ? undefined : asset && 'good', reason: '' },
   });
 
   return (
@@ -38,7 +37,7 @@ export function VerifySheet({ action, onClose }: { action: Action; onClose: () =
       saveLabel="Verify action"
       onClose={onClose}
       onSave={async ({ condition, reason }) => {
-        const repair = condition !== UNCHANGED && { condition, seenEntryId: asset?.conditionEntryId };
+        const repair = condition && { condition, seenEntryId: asset?.conditionEntryId };
         await submit('action.move', {
           actionId: action.id,
           expected: 'completed',
@@ -58,14 +57,12 @@ export function VerifySheet({ action, onClose }: { action: Action; onClose: () =
         />
       )}
       {asset && (
-        <ChipsField
+        <ScaleField
           control={form.control}
           name="condition"
           label={`Condition of ${asset.code} now`}
-          options={[
-            ...CONDITION_CHOICES.filter(({ value }) => value !== asset.condition || value === 'good'),
-            { value: UNCHANGED, label: `Leave as ${CONDITION_LABELS[asset.condition].toLowerCase()}` },
-          ]}
+          hint={`It is ${CONDITION_LABELS[asset.condition].toLowerCase()} in the register.`}
+          steps={CONDITION_STEPS}
         />
       )}
       <TextField control={form.control} name="reason" label="Note (optional)" multiline />

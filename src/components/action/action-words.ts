@@ -40,6 +40,6 @@ export function dueWords(action: Action, today: CalendarDay): { text: string; to
   const days = daysUntilDue(action, today);
   if (days === null || !action.dueOn) return null;
   if (days < 0) return { text: `${counted(-days, 'day')} overdue`, tone: 'failed' };
-  if (days > SOON_DAYS) return { text: `due ${showDay(action.dueOn)}`, tone: 'soft' };
-  return { text: `due ${['today', 'tomorrow'][days] ?? `in ${counted(days, 'day')}`}`, tone: 'monitor' };
+  if (days > SOON_DAYS) return { text: `Due ${showDay(action.dueOn)}`, tone: 'soft' };
+  return { text: `Due ${['today', 'tomorrow'][days] ?? `in ${counted(days, 'day')}`}`, tone: 'monitor' };
 }

@@ -1,6 +1,7 @@
 import { ASSET_TYPE_LABELS, mayInspect, mayManage, positionOf, type Asset } from '@racetrack/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { CheckTile } from '@/components/condition/CheckTile';
 import { ConditionPill } from '@/components/condition/ConditionPill';
 import { SetConditionSheet } from '@/components/condition/SetConditionSheet';
 import { FindingSheet } from '@/components/finding/FindingSheet';
@@ -14,14 +15,14 @@ import { useByline } from '@/hooks/use-byline';
 import { useCircuit } from '@/hooks/use-circuit';
 import { usePlaces } from '@/hooks/use-places';
 import { useSubmit } from '@/hooks/use-submit';
-import { dotted, showDay } from '@/utils/format';
+import { dotted, showDay, showMoment } from '@/utils/format';
 import { AssetMenu } from './AssetMenu';
 import { AssetNotices } from './AssetNotices';
 
-const MAP_STYLE = { height: 104 };
+const MAP_STYLE = { flex: 1, minHeight: 96 };
 
 export function AssetDetail({ asset }: { asset: Asset }) {
-  const { actor, paths } = useCircuit();
+  const { circuit, actor, paths } = useCircuit();
   const submit = useSubmit();
   const byline = useByline();
   const place = usePlaces().describe(asset);
@@ -29,6 +30,7 @@ export function AssetDetail({ asset }: { asset: Asset }) {
   const closeSheet = (): void => setSheet(null);
   const position = positionOf(asset);
   const isLive = !asset.archivedAt;
+  const canInspect = isLive && mayInspect(actor);
   const addPhoto = async (mediaId: string): Promise<void> => {
     await submit('asset.update', { assetId: asset.id, mediaIds: [mediaId] });
   };
@@ -46,8 +48,7 @@ export function AssetDetail({ asset }: { asset: Asset }) {
         </View>
       }
       footer={
-        isLive &&
-        mayInspect(actor) && (
+        canInspect && (
           <>
             <AppButton grow kind="secondary" label="Set condition" onPress={() => setSheet('condition')} />
             <AppButton grow label="Report finding" onPress={() => setSheet('finding')} />
@@ -57,13 +58,18 @@ export function AssetDetail({ asset }: { asset: Asset }) {
     >
       <RefusalNotice recordId={asset.id} />
       <AssetNotices asset={asset} />
-      {position && (
-        <MiniMap
-          position={position}
-          condition={asset.condition}
-          label={`Where ${asset.code} is`}
-          style={MAP_STYLE}
-        />
+      {(position || canInspect) && (
+        <View className="flex-row gap-2">
+          {canInspect && <CheckTile asset={asset} />}
+          {position && (
+            <MiniMap
+              position={position}
+              condition={asset.condition}
+              label={`Where ${asset.code} is`}
+              style={MAP_STYLE}
+            />
+          )}
+        </View>
       )}
       <ConditionPanel asset={asset} />
       <MediaStrip
@@ -75,6 +81,7 @@ export function AssetDetail({ asset }: { asset: Asset }) {
       <Panel>
         <Facts
           facts={{
+            'Last checked': asset.lastCheckedAt ? showMoment(asset.lastCheckedAt, circuit.timeZone) : 'Never',
             Installed: asset.installedOn ? showDay(asset.installedOn) : 'Not recorded',
             Notes: asset.notes,
             Position: position && `${position.lat.toFixed(6)}, ${position.lng.toFixed(6)}`,

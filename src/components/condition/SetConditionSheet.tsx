@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CONDITION_LABELS, conditionFields, type Asset } from '@racetrack/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { ChipsField, FormSheet, TextField } from '@/components/ui';
+import { FormSheet, ScaleField, TextField } from '@/components/ui';
 import { useEntryToast } from '@/hooks/use-entry-toast';
 import { useSubmit } from '@/hooks/use-submit';
-import { CONDITION_CHOICES, CONDITION_MEANINGS } from './condition-choices';
+import { CONDITION_STEPS, CONDITION_MEANINGS } from './condition-steps';
 
 export function SetConditionSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
   const submit = useSubmit();
@@ -29,11 +29,11 @@ export function SetConditionSheet({ asset, onClose }: { asset: Asset; onClose: (
         announce(`${asset.code} set to ${CONDITION_LABELS[values.condition].toLowerCase()}`, entry);
       }}
     >
-      <ChipsField
+      <ScaleField
         control={form.control}
         name="condition"
         label="Condition"
-        options={CONDITION_CHOICES}
+        steps={CONDITION_STEPS}
         hint={chosen ? CONDITION_MEANINGS[chosen] : 'Choose what you see now.'}
       />
       <TextField control={form.control} name="note" label="Note (optional)" multiline />

@@ -10,6 +10,7 @@ import {
 } from '@racetrack/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { ActionRow } from '@/components/action/ActionRow';
 import { SourceRow } from '@/components/action/SourceRow';
 import { AssetLink } from '@/components/asset/AssetLink';
@@ -69,7 +70,11 @@ export function FindingDetail({ finding }: { finding: Finding }) {
       title="Finding"
       subtitle={byline(finding.createdBy, finding.observedAt)}
       back={asset ? paths.asset(asset.id) : paths.home()}
-      right={<Pill tone={SEVERITY_TONES[severity]} label={SEVERITY_LABELS[severity]} />}
+      right={
+        <View className="pr-2">
+          <Pill tone={SEVERITY_TONES[severity]} label={SEVERITY_LABELS[severity]} />
+        </View>
+      }
       footer={
         mayInspect(actor) && (
           <>

@@ -1,22 +1,33 @@
-import { INSPECTION_ITEMS, inspectionItemsFor, SEVERITY_LABELS, type Asset } from '@racetrack/domain';
+import {
+  INSPECTION_ITEMS,
+  inspectionItemsFor,
+  SEVERITIES,
+  SEVERITY_LABELS,
+  type Asset,
+  type Severity,
+} from '@racetrack/domain';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { MediaField } from '@/components/media/MediaField';
-import { ChipsField, ChoiceField, choicesFrom, Notice, TextField } from '@/components/ui';
+import { ChoiceField, Notice, ScaleField, TextField } from '@/components/ui';
 import { useRecord } from '@/hooks/use-records';
 import type { FindingForm } from './finding-form';
 import { FindingAssetField } from './FindingAssetField';
 import { FindingPlaceField } from './FindingPlaceField';
 import { SEVERITY_TONES } from './severity';
 
-const SEVERITY_CHOICES = choicesFrom(SEVERITY_LABELS);
+const SEVERITY_STEPS = SEVERITIES.map((value) => ({
+  value,
+  label: SEVERITY_LABELS[value],
+  tone: SEVERITY_TONES[value],
+}));
 
 interface FindingFieldsProps {
   form: FindingForm;
   /** The asset is settled, so it is not asked for. */
   hasAsset: boolean;
   /** What saving with the chosen severity will do, if anything. */
-  effectOf: (severity: keyof typeof SEVERITY_LABELS, asset: Asset | undefined) => string | null;
+  effectOf: (severity: Severity, asset: Asset | undefined) => string | null;
 }
 
 export function FindingFields({ form, hasAsset, effectOf }: FindingFieldsProps) {
@@ -28,7 +39,7 @@ export function FindingFields({ form, hasAsset, effectOf }: FindingFieldsProps) 
   return (
     <>
       <View className="gap-2">
-        <ChipsField control={control} name="severity" label="Severity" options={SEVERITY_CHOICES} />
+        <ScaleField control={control} name="severity" label="Severity" steps={SEVERITY_STEPS} />
         <View aria-live="polite">
           {effect ? <Notice tone={SEVERITY_TONES[severity]} message={effect} /> : null}
         </View>

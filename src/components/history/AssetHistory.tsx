@@ -9,9 +9,8 @@ import {
   type TimelineEvent,
   type TimelineTopic,
 } from '@racetrack/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppButton, BusyState, Chip, ChipRow, choicesFrom, Page } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useHistoryReady, useRecordsView } from '@/hooks/use-records';
@@ -79,11 +78,10 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       scroll={false}
     >
       {isHistoryReady ? (
-        <FlashList
+        // Not a recycling list, whose rows a screen reader would meet out of order.
+        <FlatList
           data={chosen.length > 0 ? about(chosen) : events}
           keyExtractor={({ key }) => key}
-          getItemType={({ kind }) => kind}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 16 }}
           ListHeaderComponent={header}
           renderItem={({ item }) => (

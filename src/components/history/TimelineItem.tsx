@@ -1,4 +1,4 @@
-import type { TimelineEvent } from '@racetrack/domain';
+import { personName, type TimelineEvent } from '@racetrack/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
@@ -10,10 +10,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ConditionMark } from '@/components/condition/ConditionMark';
 import { AppText, Glyph } from '@/components/ui';
-import { useByline } from '@/hooks/use-byline';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecordsView } from '@/hooks/use-records';
-import { dotted } from '@/utils/format';
+import { dotted, showMoment } from '@/utils/format';
 import { describeEvent } from './describe-event';
 import { EventLinks } from './EventLinks';
 
@@ -40,8 +39,8 @@ function EventMark({ event }: { event: TimelineEvent }) {
 /** One event of an asset's history: what, who, when and why. `aside` stands at its right. */
 export function TimelineItem({ event, aside }: { event: TimelineEvent; aside?: ReactNode }) {
   const { timeZone } = useCircuit().circuit;
-  const byline = useByline();
-  const { headline, cause, by, at, note, caveats = [] } = describeEvent(event, useRecordsView(), timeZone);
+  const records = useRecordsView();
+  const { headline, cause, by, at, note, caveats = [] } = describeEvent(event, records, timeZone);
   const isVoid = event.kind === 'entry' && (event.entry.superseded || event.correction !== undefined);
   return (
     <View role="listitem" className="flex-row gap-2.5">
@@ -58,9 +57,16 @@ export function TimelineItem({ event, aside }: { event: TimelineEvent; aside?: R
             >
               {headline}
             </AppText>
-            <AppText variant="caption" tone="muted">
-              {dotted(cause, byline(by, at))}
-            </AppText>
+            <View className="flex-row flex-wrap gap-x-1">
+              <AppText
+                variant="caption"
+                tone="muted"
+                className="max-w-full"
+              >{`${dotted(cause, personName(records, by))} · `}</AppText>
+              <AppText variant="caption" tone="muted">
+                {showMoment(at, timeZone)}
+              </AppText>
+            </View>
             {note ? <AppText variant="caption">{note}</AppText> : null}
             {caveats.map((caveat) => (
               <AppText key={caveat} variant="caption" tone="monitor">

@@ -38,6 +38,8 @@ export function AppButton(props: AppButtonProps) {
       disabled={disabled}
       icon={icon && (() => <Glyph icon={icon} tone={disabled ? 'edge' : ink} size={20} />)}
       textColor={palette[ink]}
+      // The default wash is in the label's colour, and would lower its contrast.
+      rippleColor={`${palette.ink}1F`}
       buttonColor={ground ? palette[ground] : undefined}
       maxFontSizeMultiplier={1.5}
       style={[

@@ -14,6 +14,7 @@ export { FieldFrame, type FieldProps } from './fields/FieldFrame';
 export { FormMessage } from './fields/FormMessage';
 export { NumberField } from './fields/NumberField';
 export { PickerBox } from './fields/PickerBox';
+export { ScaleField, type ScaleStep } from './fields/ScaleField';
 export { SwitchField, SwitchRow } from './fields/SwitchField';
 export { TextField } from './fields/TextField';
 export { FormSheet } from './FormSheet';

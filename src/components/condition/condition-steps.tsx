@@ -1,5 +1,5 @@
 import { CONDITION_LABELS, CONDITIONS, type Condition } from '@racetrack/domain';
-import type { Choice } from '@/components/ui';
+import type { ScaleStep } from '@/components/ui';
 import { ConditionMark } from './ConditionMark';
 
 /** What each word should mean, so that two people judge alike. */
@@ -10,8 +10,9 @@ export const CONDITION_MEANINGS: Record<Condition, string> = {
   failed: 'Not fit for cars to run.',
 };
 
-export const CONDITION_CHOICES: Choice<Condition>[] = CONDITIONS.map((value) => ({
+export const CONDITION_STEPS: ScaleStep[] = CONDITIONS.map((value) => ({
   value,
   label: CONDITION_LABELS[value],
-  mark: <ConditionMark condition={value} />,
+  tone: value,
+  mark: <ConditionMark condition={value} size={20} />,
 }));
