@@ -42,7 +42,14 @@ function Tile({ media, size = 72, style, onPress }: { media: Media } & Omit<Medi
           </AppText>
         )}
       </View>
-      {source && <Image source={source} alt="" recyclingKey={media.id} style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image
+          source={source}
+          accessibilityLabel=""
+          recyclingKey={media.id}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {upload && <UploadMark upload={upload} worded={size >= ROOM_FOR_WORDS} />}
     </>
   );

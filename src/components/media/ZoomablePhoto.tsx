@@ -56,9 +56,15 @@ export function ZoomablePhoto({ source, thumbnail, onFailure }: ZoomablePhotoPro
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={{ flex: 1 }}>
           <Animated.View style={[{ flex: 1 }, zoomed]}>
-            {thumbnail && <Image {...fitted} source={thumbnail} alt="" />}
+            {thumbnail && <Image {...fitted} source={thumbnail} accessibilityLabel="" />}
             {/* By default the image is decoded at the size of the screen, which blurs a close look. */}
-            <Image {...fitted} source={source} alt="Photo" allowDownscaling={false} onError={onFailure} />
+            <Image
+              {...fitted}
+              source={source}
+              accessibilityLabel="Photo"
+              allowDownscaling={false}
+              onError={onFailure}
+            />
           </Animated.View>
         </View>
       </GestureDetector>
