@@ -1,5 +1,8 @@
 /** What a phone provides and Jest does not. A test may override any of these with its own `jest.mock`. */
 import 'react-native-gesture-handler/jestSetup';
+import { resetPhone } from './capture-doubles';
+
+beforeEach(resetPhone);
 
 jest.mock('@/services/backend/connect', () => jest.requireActual('./on-stand-in'));
 
@@ -33,11 +36,11 @@ jest.mock('expo-location', () => ({
   watchPositionAsync: jest.fn(async () => ({ remove() {} })),
 }));
 
-jest.mock('expo-audio', () => ({
-  RecordingPresets: { HIGH_QUALITY: {} },
-  getRecordingPermissionsAsync: async () => ({ granted: true, status: 'granted', canAskAgain: true }),
-}));
-jest.mock('expo-video', () => ({}));
+jest.mock('expo-file-system', () => jest.requireActual('./strict-file-system'));
+jest.mock('expo-camera', () => jest.requireActual('./capture-doubles').expoCamera);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./capture-doubles').expoImageManipulator);
+jest.mock('expo-audio', () => jest.requireActual('./capture-doubles').expoAudio);
+jest.mock('expo-video', () => jest.requireActual('./capture-doubles').expoVideo);
 jest.mock('react-native-passkeys', () => ({ isSupported: () => false }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -16,7 +16,7 @@ export function mediaFileName({
   name,
   mime,
 }: Pick<Media, 'id' | 'kind' | 'name' | 'mime'>): string {
-  // Phones allow 255 bytes, a character takes up to three, and the end holds the extension.
+  // Phones allow 255 bytes, a character takes up to four, and the end holds the extension.
   const given = Array.from(name ?? '')
     .slice(-60)
     .join('')
