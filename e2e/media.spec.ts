@@ -117,7 +117,7 @@ test("a finding's text and photo outlive the viewer, and the app ending with the
   await page.keyboard.press('Escape');
   await expect(note).toHaveValue('Two stacks loose');
 
-  await button(page, 'Take photo').click();
+  await button(page.getByRole('dialog'), 'Take photo').click();
   await expect(button(page, 'Shutter')).toBeEnabled();
   await expectAccessible(page);
   await page.reload();

@@ -26,7 +26,7 @@ export async function addFinding(
 
 export async function pick(page: Page, control: string, files: Parameters<Locator['setInputFiles']>[0]) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, control).click();
+  await button(page, control).last().click();
   await (await chooser).setFiles(files);
 }
 

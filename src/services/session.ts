@@ -109,4 +109,5 @@ export async function signOut(): Promise<void> {
   const { replicas, circuitList } = storageKeys(engine.userId);
   await removeAll(deviceStorage, replicas);
   await removeAll(deviceStorage, circuitList);
+  await laneOf(engine).dropUploadedFiles();
 }

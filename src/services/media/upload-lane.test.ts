@@ -219,6 +219,16 @@ test('a member who is removed keeps the photo, and is told why it was not sent',
   await until(() => expect([app.pending(), device.files.size]).toEqual([[], 0]));
 });
 
+test('signing out drops the photos that the server holds, and keeps the rest', async () => {
+  const app = await open();
+  await app.capture();
+  await drained(app);
+  device.online = false;
+  const unsent = await app.capture();
+  await app.lane.dropUploadedFiles();
+  expect([...device.files.keys()]).toEqual([unsent.id]);
+});
+
 test('two tabs send a photo once', async () => {
   const [one, two] = [await open(), await open()];
   const photo = await one.capture();

@@ -42,7 +42,7 @@ export class UploadLane {
         void this.resume();
       }),
     ];
-    for (const stop of subscriptions) untilAborted(signal, stop);
+    untilAborted(signal, () => subscriptions.forEach((stop) => stop()));
     void this.resume();
   }
 
@@ -92,6 +92,11 @@ export class UploadLane {
     });
   }
 
+  /** For sign-out. What the server lacks stays, for the user's return. */
+  async dropUploadedFiles(): Promise<void> {
+    for (const { uploaded, file } of this.captures.all()) if (uploaded) await this.files.remove(file);
+  }
+
   /** Why this capture needs the user, if it does. */
   failureOf({ media, failure }: Capture): string | null {
     return this.refusedAnnouncement(media.id)?.reason ?? failure;
@@ -126,7 +131,7 @@ export class UploadLane {
     this.uploader.wake();
   };
 
-  /** What fails here, for want of storage or a signal, is done at the next cue. */
+  /** Picks up what an earlier run left, and lets go of old uploads. */
   private readonly resume = coalesced(async () => {
     try {
       await Promise.all([this.captures.load(), this.engine.outbox.load()]);
@@ -136,7 +141,9 @@ export class UploadLane {
         const isOld = uploaded && Date.now() - keptAt > KEEP_MS && this.engine.connection.online;
         if (isOld && (await deleteIfAbandoned(this.engine, media.id))) await this.forget(media.id);
       }
-    } catch {}
+    } catch {
+      // The next cue tries again.
+    }
   });
 
   private async finish({ media, file }: Capture): Promise<void> {

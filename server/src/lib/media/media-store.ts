@@ -91,9 +91,9 @@ export class MediaStore {
     return join(this.root, 'thumbnails', `${id}.jpg`);
   }
 
-  private async withTemporary(use: (path: string) => Promise<void>): Promise<void> {
+  private async withTemporary(work: (path: string) => Promise<void>): Promise<void> {
     await mkdir(this.incoming, { recursive: true });
     const path = join(this.incoming, randomUUID());
-    await use(path).finally(() => rm(path, { force: true }));
+    await work(path).finally(() => rm(path, { force: true }));
   }
 }
