@@ -9,7 +9,7 @@ test('a check takes one tap, and a mistaken entry is corrected by a further one'
   const page = await openAs(await circuit.addMember('inspector'), circuit.paths.asset(wall.id));
   await expect(shown(page, 'Never')).toBeVisible();
   await button(page, 'Checked, no change').click();
-  await expect(shown(page, /^Today, \d\d:\d\d$/)).toBeVisible();
+  await expect(shown(page, 'Last checked').locator('..')).toHaveText(/Today, \d\d:\d\d$/);
 
   await button(page, 'Set condition').click();
   await page.getByRole('radio', { name: 'Failed' }).click();
@@ -21,7 +21,7 @@ test('a check takes one tap, and a mistaken entry is corrected by a further one'
   ).toBeVisible();
 
   await button(page, 'Full history').click();
-  await button(page, 'Correct: Good → Failed').click();
+  await button(page, 'Undo: Good → Failed').click();
   await expect(shown(page, 'TW-001 goes back to good.')).toBeVisible();
   await page.getByLabel('What was wrong? (optional)').fill('Wrong wall');
   await button(page, 'Mark as a mistake').click();
@@ -52,7 +52,7 @@ test('offline, the history reads edits as sentences, says why an entry did not a
   await expect(page.getByRole('listitem').first()).toContainText(
     /^Poor → Good.*Not applied: a later observation/,
   );
-  await expect(button(page, /^Correct/)).toHaveCount(0);
+  await expect(button(page, /^Undo/)).toHaveCount(0);
   await page.getByRole('checkbox', { name: 'Edits, 1' }).click();
   await expect(page.getByRole('listitem')).toHaveText([
     /^Sector changed from T1 to T2\sInstall date set to 12 Mar 2025/,

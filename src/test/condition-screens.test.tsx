@@ -22,7 +22,7 @@ test('an inspector sets a condition, and finds it in the full history', async ()
   await press('Save');
   await waitFor(() => expect(circuit.records.get('asset', wall.id).condition).toBe('poor'));
   await press('Full history');
-  expect(await screen.findByRole('button', { name: 'Correct: Good → Poor' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Undo: Good → Poor' })).toBeOnTheScreen();
 });
 
 test('a finding says what it will do, and can be put at its asset', async () => {

@@ -15,7 +15,7 @@ export function SetConditionSheet({ asset, onClose }: { asset: Asset; onClose: (
   return (
     <FormSheet
       title="Set condition"
-      subtitle={`${asset.code} is now ${CONDITION_LABELS[asset.condition].toLowerCase()}`}
+      subtitle={`${asset.code} is ${CONDITION_LABELS[asset.condition].toLowerCase()} in the register`}
       form={form}
       draftKey={`condition:${asset.id}`}
       saveLabel="Save"

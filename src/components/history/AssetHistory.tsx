@@ -40,8 +40,8 @@ export function AssetHistory({ asset }: { asset: Asset }) {
       <View className="-mr-2.5 -mt-3">
         <AppButton
           kind="text"
-          label="Correct"
-          spokenLabel={`Correct: ${entryHeadline(event.entry)}`}
+          label="Undo"
+          spokenLabel={`Undo: ${entryHeadline(event.entry)}`}
           onPress={() => setMistake(event.entry)}
         />
       </View>

@@ -32,7 +32,7 @@ export function CorrectionSheet({ asset, mistake, onClose }: CorrectionSheetProp
 
   return (
     <FormSheet
-      title="Correct this entry"
+      title="Undo this entry"
       subtitle={dotted(entryHeadline(mistake), byline(mistake.by, mistake.observedAt))}
       form={form}
       draftKey={`correction:${mistake.id}`}

@@ -57,7 +57,7 @@ export function TimelineItem({ event, aside }: { event: TimelineEvent; aside?: R
             >
               {headline}
             </AppText>
-            <View className="flex-row flex-wrap gap-x-1">
+            <View className="flex-row flex-wrap">
               <AppText
                 variant="caption"
                 tone="muted"

@@ -1,6 +1,7 @@
 import type { Condition, LatLng } from '@racetrack/domain';
 import { useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { CORNERS } from '@/theme/tokens';
 import { CircuitMap } from './CircuitMap';
 
 /** Enough of the track to tell which corner it is. */
@@ -21,5 +22,12 @@ export function MiniMap({ position: { lat, lng }, condition, label, style }: Min
     const mark = condition ? { pins: [{ id: 'here', ...position, condition }] } : { chosen: position };
     return { ...mark, around: position, focus: { position, spanM: SPAN_M } };
   }, [lat, lng, condition]);
-  return <CircuitMap {...layers} interactive={false} label={label} style={style} />;
+  return (
+    <CircuitMap
+      {...layers}
+      interactive={false}
+      label={label}
+      style={[{ borderRadius: CORNERS.card, overflow: 'hidden' }, style]}
+    />
+  );
 }
