@@ -2,8 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { clientOf, signInAt, WAIT } from './client';
+import { freshStorage } from './harness';
 
 const BUILT_COMMAND = fileURLToPath(new URL('../../dist/server/racetrack.mjs', import.meta.url));
 
@@ -11,12 +12,19 @@ type Env = Record<string, string>;
 
 /** Nothing is inherited, so that a developer's DATABASE_URL or SMTP_URL is never used. */
 function launch(args: string[], env: Env) {
-  const child = spawn(process.execPath, [BUILT_COMMAND, ...args], { env, cwd: env.PWD ?? tmpdir() });
+  const child = spawn(process.execPath, [BUILT_COMMAND, ...args], { env, cwd: tmpdir() });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));
   const ended = once(child, 'close').then(([status]) => ({ status: status as number | null, ...output }));
   return { child, output, ended };
+}
+
+/** Settings for an empty data folder and database, which last until the test ends. */
+export async function emptyStorage() {
+  const { env, remove } = await freshStorage();
+  onTestFinished(remove);
+  return env;
 }
 
 /** Runs the `racetrack` command to its end. */

@@ -19,7 +19,8 @@ export interface BackupSummary {
 }
 
 /** Copies the database, as of one moment and at the schema that it has, into a SQLite file in `folder`. */
-async function snapshot(source: Database, onPostgres: boolean, folder: string) {
+async function snapshot({ dataDir, databaseUrl }: DatabasePlace, source: Database, folder: string) {
+  const onPostgres = Boolean(databaseUrl);
   await rm(folder, { recursive: true, force: true });
   const moment = source.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
   return moment.execute(async (trx) => {
@@ -33,7 +34,7 @@ async function snapshot(source: Database, onPostgres: boolean, folder: string) {
       const tables = rows.map(({ name }) => name);
       await copy.transaction().execute((to) => copyTables(tables, { trx, onPostgres }, to));
       const circuits = await copy.selectFrom('circuits').select('id').execute();
-      return { circuits: circuits.length, names: await storedFiles(copy) };
+      return { circuits: circuits.length, names: await storedFiles(copy, dataDir) };
     } finally {
       await copy.destroy();
     }
@@ -46,7 +47,7 @@ async function addEverything(place: DatabasePlace, source: Database, folder: str
   // A file may be deleted between the snapshot and its turn. The next snapshot then no longer names it, so a file
   // that is missing twice is really lost. Files never change, and those already added stay good.
   for (;;) {
-    const { circuits, names } = await snapshot(source, Boolean(place.databaseUrl), folder);
+    const { circuits, names } = await snapshot(place, source, folder);
     const missingBefore = missing;
     missing = new Set();
     for (const name of names.filter((one) => !added.has(one))) {

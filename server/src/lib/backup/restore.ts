@@ -36,7 +36,7 @@ async function withUnpacked<Result>(
     const db = await openDatabase({ dataDir: folder, databaseUrl: undefined });
     try {
       const circuits = (await db.selectFrom('circuits').select('id').execute()).length;
-      const needed = await storedFiles(db);
+      const needed = await storedFiles(db, folder);
       const names = needed.filter((name) => held.has(name));
       const missing = needed.filter((name) => !held.has(name));
       return await use({ folder, db, names, circuits, files: names.length, missing });
@@ -93,7 +93,7 @@ export async function restore(
       const replacedDataAt = (await holdsData(db)) ? join(dataDir, backupName('before-restore')) : undefined;
       if (replacedDataAt && !overwrite) throw refuseToOverwrite();
       if (replacedDataAt) await backUp(place, replacedDataAt);
-      const oldFiles = await storedFiles(db);
+      const oldFiles = await storedFiles(db, dataDir);
 
       await moveFiles(names, folder, dataDir);
       await renewEpoch(backup);
