@@ -10,19 +10,13 @@ import {
 } from '@racetrack/domain';
 import * as z from 'zod';
 import type { Route } from '../route';
+import { FILE_ANSWERS } from './file-answers';
+import { CIRCUIT, count, describe, moment, pageOf, rejectedLines, text, uuid, type Answer } from './parts';
 import * as schemas from './record-schemas';
 
-const { describe, uuid, moment, text, count } = schemas;
-
-const pageOf = (item: z.ZodType) =>
-  z.object({
-    items: z.array(item),
-    next: text.nullable().describe('Pass it as `after`. Null on the last page'),
-  });
 const listOf = <Item>(item: z.ZodType<Item>) => z.object({ items: z.array(item) });
 const nothing = z.object({});
 const refusalCode = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]).meta({ id: 'RefusalCode' });
-const rejectedLines = z.array(z.object({ line: count, reason: text }));
 const fieldValues = z.record(text, z.unknown()).nullable();
 
 export const refusal = z
@@ -106,10 +100,6 @@ const COMMAND_ANSWERS: { [Name in CommandName]: z.ZodType<AnswerOf<Name>> } = {
   'media.delete': schemas.media,
 };
 
-/** A schema for JSON, or the media type of anything else. */
-type Answer = z.ZodType | `${string}/${string}`;
-
-const CIRCUIT = '/circuits/:circuitId';
 const COLLECTIONS = ['member', 'sector', 'asset', 'finding', 'action', 'walk', 'incident'] as const;
 
 const OTHER_ANSWERS: Record<string, Answer> = {
@@ -141,6 +131,7 @@ const OTHER_ANSWERS: Record<string, Answer> = {
     ]),
   ),
   [`GET ${CIRCUIT}/assets/:assetId/conditions`]: pageOf(schemas.conditionEntry),
+  ...FILE_ANSWERS,
   [`GET ${CIRCUIT}/audit`]: pageOf(auditEntry),
   [`GET ${CIRCUIT}/changes`]: z.object({
     items: z.array(recordEvent),

@@ -1,22 +1,11 @@
 import * as domain from '@racetrack/domain';
 import * as z from 'zod';
+import { count, describe, moment, text, uuid } from './parts';
 
-/** The compiler holds each schema to its type in the domain: a field added there is missed here until it is added. */
-export function describe<Value>(
-  id: string,
-  fields: { [Field in keyof Value]-?: z.ZodType<Value[Field]> },
-): z.ZodObject & z.ZodType<Value> {
-  return z.strictObject(fields).meta({ id }) as z.ZodObject & z.ZodType<Value>;
-}
-
-export const uuid = z.guid();
-export const moment = z.iso.datetime();
-export const text = z.string();
-export const count = z.int();
 const day = z.iso.date();
 const number = z.number();
 const ids = z.array(uuid);
-const condition = z.enum(domain.CONDITIONS);
+export const condition = z.enum(domain.CONDITIONS);
 const severity = z.enum(domain.SEVERITIES);
 const actionStatus = z.enum(domain.ACTION_STATUSES);
 const checkResult = z.enum(domain.CHECK_RESULTS);
