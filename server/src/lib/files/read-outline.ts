@@ -46,9 +46,9 @@ function shapesIn(node: unknown, depth = 0): Shape[] {
 }
 
 /** Counted in the text, so that a file with far too many points is refused before it is built in memory. */
-function checkMarkup(text: string, opener: RegExp): void {
+function checkMarkup(text: string, opener: RegExp, most = MOST_MARKUP): void {
   for (let count = 0; opener.test(text);) {
-    if (++count > MOST_MARKUP) {
+    if (++count > most) {
       throw new Refusal(
         'too_large',
         `The file holds too much. Use one lap of at most ${groupDigits(LIMITS.outlineFilePoints)} points.`,
@@ -77,6 +77,7 @@ function checkGpxPoints(document: Document): void {
 }
 
 function fromXml(text: string): unknown {
+  checkMarkup(text, /<(trkpt|rtept)\b/g, LIMITS.outlineFilePoints);
   checkMarkup(text, /<[^/]|\d,[-\d.]+\s/g);
   try {
     // Slips that leave the points whole, such as a bare & in a name, are passed over. Fatal ones throw.
