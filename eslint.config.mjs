@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 
 const APP = ['app', 'src'];
 const DOMAIN = 'packages/domain';
-const TESTS = ['**/*.test.{ts,tsx}', 'src/test/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
 /** A folder may import from those on its own line and below. */
 const APP_LAYERS = [
@@ -113,13 +113,20 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-explicit-any': 'error', 'import/no-unresolved': 'off' },
   },
   {
-    // These guard the values that Metro writes into the app.
+    // Outside the app there is no React, and Metro writes no settings into the code.
     ignores: ['{app,src}/**'],
-    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+    rules: Object.fromEntries(
+      expo
+        .flatMap(({ rules = {} }) => Object.keys(rules))
+        .filter((rule) => /^(react|react-hooks|expo)\//.test(rule))
+        .map((rule) => [rule, 'off']),
+    ),
   },
   { files: ['*.config.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads a fixture's needs from this pattern, also when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   // Tests need no annotations.
-  { files: [...TESTS, 'server/test/**', 'e2e/**'], rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
   {
     files: ['{app,src,packages,server/src}/**'],

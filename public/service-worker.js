@@ -1,4 +1,4 @@
-/* global self, caches, BUILD */
+/* global BUILD */
 // Keeps the web app's own files, so that any screen loads with no connection. The API is never cached.
 // The build puts `BUILD` above this: its id, its files, and the first path segment of each screen.
 

@@ -11,7 +11,6 @@ export interface Person {
 }
 
 function clientOf(server: TestServer, token?: string) {
-  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- a test names the shape only where that helps
   return async <Answer = any>(method: string, path: string, body?: object): Promise<Answer> => {
     const isFile = Buffer.isBuffer(body);
     const response = await fetch(new URL(path, server.url), {
