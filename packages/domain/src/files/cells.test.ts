@@ -110,6 +110,7 @@ describe('numbers', () => {
     ['−1,5', -1.5],
     ["'-1.5", -1.5],
     ['+.5', 0.5],
+    ['５２．５', 52.5],
     ['5.2E+01', 52],
   ])('latitude %s is %d', (cell, value) => expect(readLat(cell)).toBe(value));
 

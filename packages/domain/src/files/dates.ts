@@ -1,7 +1,7 @@
 import { dayField } from '../fields';
 import type { CalendarDay } from '../records/types';
 import { Unreadable, type CellReader } from './row-reader';
-import type { Cell } from './table';
+import { halfWidth, type Cell } from './table';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -45,7 +45,7 @@ function fixedDay(text: string): CalendarDay | null {
 export function meaningsOf(cell: Cell): DateMeanings | Unreadable {
   const written = cell instanceof Date ? (cell.toJSON() ?? '') : String(cell);
   if (written.length > LONGEST_DATE) return NOT_A_DATE;
-  const stamp = written.toLowerCase().replace(/\s+/g, ' ').replace(/^'/, '').replace(WEEKDAY, '');
+  const stamp = halfWidth(written).toLowerCase().replace(/\s+/g, ' ').replace(/^'/, '').replace(WEEKDAY, '');
   const time = TIME.exec(stamp);
   // 23:00 is usually the next day's midnight, shifted into another time zone.
   if (time && !MIDNIGHT.test(time[1]!)) return new Unreadable('has a time of day. Give the date alone.');

@@ -1,6 +1,6 @@
 import { lapMetresField, latField, lngField } from '../fields';
 import { checkedBy, Unreadable, type CellReader } from './row-reader';
-import type { Cell, Row } from './table';
+import { halfWidth, type Cell, type Row } from './table';
 
 type Mark = '.' | ',';
 
@@ -14,7 +14,8 @@ const NOT_A_NUMBER = new Unreadable('is not a number.');
 
 function digitsOf(cell: Cell | undefined, unit?: RegExp): string {
   if (typeof cell !== 'string' || cell.length > LONGEST_NUMBER) return '';
-  return (unit ? cell.replace(unit, '') : cell).replace(/^'/, '').replace(/^[−–]/, '-');
+  const text = halfWidth(cell);
+  return (unit ? text.replace(unit, '') : text).replace(/^'/, '').replace(/^[−–]/, '-');
 }
 
 /** For quantities that never reach a thousand, in which any mark is the decimal mark. */

@@ -29,7 +29,12 @@ export const REGISTER_SHAPE: TableShape<RegisterColumn> = {
 
 /** The form in which a file's text is stored, and compared with what is stored. */
 export function tidyText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  // A no-break or zero-width space, pasted from a web page, would make a second asset that looks like the first.
+  const plain = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00A0\u202F]/g, ' ')
+    .replace(/[\u200B\u2060\uFEFF]/g, '');
+  return plain.normalize('NFC').trim();
 }
 
 /** What a spreadsheet leaves where a formula failed. */

@@ -80,7 +80,9 @@ export function readRegisterRows(
   dateOrder?: DateOrder,
 ): RegisterRows {
   const result: RegisterRows = { rows: [], rejected: [], dateQuestion: null };
-  const sectors = new Map(sectorsInOrder(records).map((sector) => [sectorKey(sector.name), sector]));
+  const sectors = new Map(
+    sectorsInOrder(records).map((sector) => [sectorKey(tidyText(sector.name)), sector]),
+  );
   const assets = new Map(records.all('asset').map((asset) => [foldText(tidyText(asset.code)), asset]));
   const firstLines = new Map<string, number>();
   const readMetres = lapMetresReader(table.rows);

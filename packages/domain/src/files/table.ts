@@ -58,6 +58,11 @@ export function wordKey(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, '');
 }
 
+/** A Japanese or Chinese keyboard types digits and their marks at full width. */
+export function halfWidth(text: string): string {
+  return text.replace(/[！-～]/g, (character) => character.normalize('NFKC'));
+}
+
 /** A cell as a message shows it. */
 export function quoted(cell: Cell): string {
   const text = cell instanceof Date ? (cell.toJSON() ?? 'date').replace('T00:00:00.000Z', '') : String(cell);
@@ -69,7 +74,7 @@ export function listed(items: readonly string[], joint = 'and'): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} ${joint} ${items.at(-1)}`;
 }
 
-export function isBlank({ cells }: Line): boolean {
+function isBlank({ cells }: Line): boolean {
   return cells.every((cell) => cell === undefined);
 }
 
@@ -116,6 +121,10 @@ export function lackingColumns<Column extends string>(
   );
 }
 
+export function tooManyRows({ noun, maxRows }: TableShape<string>): Refusal {
+  return new Refusal('too_large', `A ${noun} file holds at most ${groupDigits(maxRows)} rows.`);
+}
+
 /** Takes a file's lines one by one, and refuses as soon as they are too many. */
 export class TableBuilder<Column extends string> {
   private readonly header: Header<Column>;
@@ -150,12 +159,7 @@ export class TableBuilder<Column extends string> {
     // Reports repeat their headings on each page.
     if (line <= header.line || isBlank(source) || places.every(([, n]) => cells[n] === header.cells[n]))
       return;
-    if (rows.length === shape.maxRows) {
-      throw new Refusal(
-        'too_large',
-        `A ${shape.noun} file holds at most ${groupDigits(shape.maxRows)} rows.`,
-      );
-    }
+    if (rows.length === shape.maxRows) throw tooManyRows(shape);
     const row: Row<Column> = { line, cells: {}, overflows: false };
     for (const [column, n] of places) row.cells[column] = cells[n];
     for (let n = header.cells.length; n < cells.length; n++) row.overflows ||= cells[n] !== undefined;

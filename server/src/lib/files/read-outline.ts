@@ -6,8 +6,10 @@ import { decodeText, isZip } from './text';
 import { unzipParts } from './unzip';
 
 const FORMATS = 'GeoJSON, GPX or KML';
-/** A GPS logger writes up to about six elements for each point. A parsed one takes the best part of a kilobyte. */
-const MOST_MARKUP = 6 * LIMITS.outlineFilePoints;
+/** A point takes up to three elements and attributes, and each of those most of a kilobyte once parsed. */
+const MOST_MARKUP = 3.2 * LIMITS.outlineFilePoints;
+/** The height, time and pulse inside a GPX point would take five times the memory of its position. */
+const POINT_DETAILS = /(<(trkpt|rtept)\s[^<>]*[^/<>]>)[^]{0,2000}?(?=<\/\2>)/g;
 const DEEPEST_NESTING = 10;
 
 const badFile = (message: string) => new Refusal('bad_file', message);
@@ -76,9 +78,10 @@ function checkGpxPoints(document: Document): void {
   }
 }
 
-function fromXml(text: string): unknown {
-  checkMarkup(text, /<(trkpt|rtept)\b/g, LIMITS.outlineFilePoints);
-  checkMarkup(text, /<[^/]|\d,[-\d.]+\s/g);
+function fromXml(whole: string): unknown {
+  checkMarkup(whole, /<(?:trkpt|rtept)\s/g, LIMITS.outlineFilePoints);
+  const text = whole.replace(POINT_DETAILS, '$1');
+  checkMarkup(text, /<[^/]|=["']|\d,[-\d.]+\s/g);
   try {
     // Slips that leave the points whole, such as a bare & in a name, are passed over. Fatal ones throw.
     const document = new DOMParser({ onError() {} }).parseFromString(text, 'text/xml');

@@ -18,7 +18,7 @@ export function decodeText(bytes: Buffer, wanted: string): string {
   const encoding = chardet.detect(tellingPart(bytes));
   const text = encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
   if (text === null || text.includes('\0')) {
-    throw new Refusal('bad_file', `This kind of file cannot be read. Save it as ${wanted}.`);
+    throw new Refusal('bad_file', `The file holds something other than text. Save it as ${wanted}.`);
   }
   return text;
 }

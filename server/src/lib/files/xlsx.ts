@@ -5,6 +5,7 @@ import {
   listed,
   quoted,
   TableBuilder,
+  tooManyRows,
   type Cell,
   type Line,
   type Table,
@@ -22,8 +23,8 @@ const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g;
 
 const damaged = () => new Refusal('bad_file', 'The workbook cannot be read. Save it again as XLSX or CSV.');
 
-function gridCellsOf(xml: string): number {
-  let [lastRow, lastFilledRow, lastFilledColumn] = [0, 0, 0];
+function measureSheet(xml: string): { gridCells: number; filledRows: number } {
+  let [lastRow, lastFilledRow, lastFilledColumn, filledRows] = [0, 0, 0, 0];
   for (const [, tag, attributes] of xml.matchAll(ROW_OR_CELL)) {
     const reference = REFERENCE.exec(attributes!)?.[1];
     if (reference === undefined) continue;
@@ -31,16 +32,17 @@ function gridCellsOf(xml: string): number {
     if (!row) throw damaged();
     lastRow = Math.max(lastRow, Number(row));
     if (tag === 'row' || attributes!.trimEnd().endsWith('/>')) continue;
+    if (lastRow > lastFilledRow) filledRows++;
     lastFilledRow = lastRow;
     let column = 0;
     for (const letter of letters!) column = column * 26 + letter.charCodeAt(0) - 64;
     lastFilledColumn = Math.max(lastFilledColumn, column);
   }
-  return lastRow + lastFilledRow * lastFilledColumn;
+  return { gridCells: lastRow + lastFilledRow * lastFilledColumn, filledRows };
 }
 
 /** The library bounds nothing, so it is given an archive of parts that have been measured. */
-function vetted(bytes: Buffer): Buffer {
+function vetted(bytes: Buffer, shape: TableShape<string>): Buffer {
   const parts = unzipParts(bytes, (name) => /^xl\/.*\.xml(\.rels)?$/.test(name));
   if (!parts.has('xl/workbook.xml')) {
     throw new Refusal('bad_file', 'This is not an XLSX workbook. Save it as XLSX or CSV.');
@@ -49,7 +51,9 @@ function vetted(bytes: Buffer): Buffer {
   for (const [name, part] of parts) {
     if (!part.includes('sheetData')) continue;
     const xml = part.toString('latin1');
-    if ((gridCells += gridCellsOf(xml)) > MOST_GRID_CELLS) {
+    const sheet = measureSheet(xml);
+    if (sheet.filledRows > shape.maxRows + HEADER_SEARCH_LINES) throw tooManyRows(shape);
+    if ((gridCells += sheet.gridCells) > MOST_GRID_CELLS) {
       throw new Refusal(
         'too_large',
         'The workbook spans too many cells. Copy the table alone into a new one.',
@@ -75,7 +79,7 @@ export async function readXlsx<Column extends string>(
   bytes: Buffer,
   shape: TableShape<Column>,
 ): Promise<Table<Column>> {
-  const workbook: Sheet[] = await readXlsxFile(vetted(bytes)).catch(() => Promise.reject(damaged()));
+  const workbook: Sheet[] = await readXlsxFile(vetted(bytes, shape)).catch(() => Promise.reject(damaged()));
   const sheets = workbook
     .map(({ sheet, data }) => {
       const header = findHeader(shape, data.slice(0, HEADER_SEARCH_LINES).map(toLine));
