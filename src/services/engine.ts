@@ -4,6 +4,7 @@ import {
   commandNamed,
   commands,
   parseInput,
+  Refusal,
   type Account,
   type AnswerOf,
   type Circuit,
@@ -160,10 +161,19 @@ export class SyncEngine<Server extends Backend = HttpBackend> implements SyncCon
     return circuit;
   }
 
-  /** Sends a refused write again with other values. Throws a `Refusal` for malformed ones. */
+  /** Sends a refused write again with other values. Throws a `Refusal` where they are plainly no better. */
   async fix(write: QueuedWrite, fields: Write['input']): Promise<void> {
     const input = { ...write.input, ...fields };
+    const data = this.circuit(write.circuitId);
+    await data.opened;
     parseInput(commandNamed(write.name).input, input);
+    try {
+      runOnDevice({ ...write, input }, this.account, data.current());
+    } catch (error) {
+      // Of anything but the values that were typed, the server is the judge.
+      if (error instanceof Refusal && Object.keys(error.fields ?? {}).some((field) => field in fields))
+        throw error;
+    }
     await this.outbox.retry(write.key, input);
   }
 
