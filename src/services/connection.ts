@@ -2,9 +2,13 @@ import { Refusal } from '@racetrack/domain';
 import { createStore } from 'zustand/vanilla';
 import { Unreachable } from './backend/errors';
 
+/** Where reads pass and writes do not, each read would otherwise set off the next write, with no pause. */
+const LEAST_CUE_GAP_MS = 1_500;
+
 /** Whether the server answers, as our own requests find it. The phone's signal bars say nothing of that. */
 export class Connection {
   readonly state = createStore(() => ({ online: true }));
+  private regainedAt = -Infinity;
   private readonly cueListeners = new Set<() => void>();
 
   constructor(private readonly onUnauthorised: () => void) {}
@@ -40,6 +44,8 @@ export class Connection {
   private found(online: boolean): void {
     if (online === this.online) return;
     this.state.setState({ online });
-    if (online) this.cueRetry();
+    if (!online || Math.abs(Date.now() - this.regainedAt) < LEAST_CUE_GAP_MS) return;
+    this.regainedAt = Date.now();
+    this.cueRetry();
   }
 }

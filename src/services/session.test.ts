@@ -99,7 +99,7 @@ test('signing out revokes the token, and leaves nothing on the device but unsent
 test("a token from another sign-in never goes out with this user's outbox", async () => {
   const app = await signedIn();
   const inspector = circuit.addMember('inspector');
-  circuit.server.force('timeout');
+  circuit.server.force('timeout', 2);
   await app.report();
   await pass(1);
   keychain.secret = `another-sign-in ${inspector.token}`;

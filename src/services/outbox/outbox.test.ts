@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@racetrack/domain';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { CIRCUIT_ID, openOn, pass, SPOT, testCircuit, withFakeClock, type OpenApp } from '@/test/sync-rig';
 import { NotStored, Unreachable } from '../backend/errors';
 import { titleOf, typedTextsOf } from './describe';
@@ -58,6 +58,15 @@ describe('sending', () => {
       expect(held().all('finding')).toMatchObject([{ id: saved.id }]);
     },
   );
+
+  test('where reads pass and a write does not, its retries back off', async () => {
+    const app = await testCircuit().open();
+    const send = vi.spyOn(app.engine.backend, 'send').mockRejectedValue(new Unreachable());
+    await app.save('finding.report', finding('Blocked by a proxy'));
+    await pass(10 * MINUTES);
+    expect(send.mock.calls.length).toBeGreaterThan(20);
+    expect(send.mock.calls.length).toBeLessThan(100);
+  });
 
   test('a write that the server always fails on does not hold up the rest', async () => {
     const { server, open, held, asset } = testCircuit();
