@@ -50,6 +50,7 @@ test('the app starts with no network, takes a finding, and sends it with no tap'
 
   await page.goto('/');
   await button(page, /^Test Ring/).click();
+  await expect(button(page, /^TW-001/)).toBeVisible();
   await button(page, 'Offline · 1 waiting').click();
   await expect(shown(page, 'Low finding on TW-001')).toBeVisible();
   await expectAccessible(page);

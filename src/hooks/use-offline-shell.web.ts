@@ -1,8 +1,13 @@
 import { useEffect } from 'react';
 import { showToast } from '@/store/toast';
+import { useSession } from './use-session';
 
 /** Has the browser keep the app's files for use with no connection, and offers each new build once it is kept. */
 export function useOfflineShell(): void {
+  const { status } = useSession();
+  // Otherwise a browser that is short of space may clear the outbox. Plain-HTTP origins cannot ask.
+  useEffect(() => void (status === 'signed-in' && navigator.storage?.persist()), [status]);
+
   useEffect(() => {
     // Plain-HTTP origins have no service workers, and the development server has no build to keep.
     const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;

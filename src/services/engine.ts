@@ -130,6 +130,7 @@ export class SyncEngine<Server extends Backend = HttpBackend> implements SyncCon
         circuitName: (records.get('circuit', circuitId) ?? (answer as Circuit)).name,
         about: nameOfSubject(records, write),
       });
+      data.settle();
       return answer as AnswerOf<Name>;
     });
   }

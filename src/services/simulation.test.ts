@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { schedules, Simulation } from '@/test/simulation';
+import { Simulation } from '@/test/simulation';
+import { schedules } from '@/test/simulation-steps';
 
 const SCHEDULES = Number(process.env.SYNC_SCHEDULES ?? 100);
 const SEED = Number(process.env.SYNC_SEED ?? 1);

@@ -1,37 +1,14 @@
 import { derivedId, maySee, Refusal, type Entity, type Records } from '@racetrack/domain';
-import fc from 'fast-check';
 import { expect, vi } from 'vitest';
 import { NotStored } from '@/services/backend/errors';
 import type { SignedIn } from '@/services/backend/types';
 import { findBlockers } from '@/services/outbox/dependants';
 import { Dice } from '../../packages/domain/src/sample/dice';
-import { CIRCUIT_ID, openOn, pass, SPOT, testCircuit, type OpenApp } from './sync-rig';
+import { PHONES, saveOne, type Event, type Schedule } from './simulation-steps';
+import { CIRCUIT_ID, openOn, pass, testCircuit, type OpenApp } from './sync-rig';
 import type { TestDevice } from './test-device';
 
-const SAVES = ['incident', 'finding', 'condition', 'asset', 'move', 'walk'] as const;
-const TROUBLES = ['signal', 'socket', 'flaky line', 'flaky storage', 'restart', '401', 'second tab'] as const;
-const ELSEWHERE = ['500', 'role', 'restore'] as const;
 const ENTITIES: Entity[] = ['member', 'asset', 'conditionEntry', 'finding', 'action', 'walk', 'incident'];
-const PHONES = 3;
-
-export const schedules = fc.record({
-  seed: fc.integer({ min: 1, max: 2 ** 30 }),
-  steps: fc.array(
-    fc.record({
-      phone: fc.nat(PHONES - 1),
-      event: fc.oneof(
-        { weight: 12, arbitrary: fc.constantFrom(...SAVES) },
-        { weight: 7, arbitrary: fc.constantFrom(...TROUBLES) },
-        { weight: 1, arbitrary: fc.constantFrom(...ELSEWHERE, 'mend' as const) },
-      ),
-      thenMs: fc.constantFrom(0, 3, 20, 150, 2_500),
-    }),
-    { minLength: 10, maxLength: 40, size: 'max' },
-  ),
-});
-
-type Schedule = typeof schedules extends fc.Arbitrary<infer Value> ? Value : never;
-type Event = Schedule['steps'][number]['event'];
 
 interface Phone {
   device: TestDevice;
@@ -155,49 +132,10 @@ export class Simulation {
       this.restore();
     } else if (app.phase() === 'ready' && !app.lapsed) {
       const mark = `${event} ${++this.serial}.`;
-      this.save(event, app, mark)?.then(
+      saveOne(event, app, mark, this.dice, this.circuit)?.then(
         () => event !== 'walk' && phone.saved.push(mark),
         (error) => error instanceof Refusal || error instanceof NotStored || this.faults.push(error),
       );
-    }
-  }
-
-  private save(kind: (typeof SAVES)[number], app: OpenApp, mark: string): Promise<unknown> | undefined {
-    const { dice, circuit } = this;
-    const records = app.records();
-    const assetId = dice.pick(records.all('asset')).id;
-    const [action, walk] = [dice.pick(records.all('action')), dice.pick(records.all('walk'))];
-    switch (kind) {
-      case 'incident': {
-        const details = {
-          type: 'debris',
-          sectorId: circuit.sector.id,
-          occurredAt: new Date().toISOString(),
-        } as const;
-        return app.save('incident.log', { ...details, ...SPOT, description: mark });
-      }
-      case 'finding':
-        return app.save('finding.report', {
-          severity: 'high',
-          assetId,
-          walkId: walk?.id,
-          ...SPOT,
-          note: mark,
-        });
-      case 'condition':
-        return app.save('condition.set', { assetId, condition: dice.pick(['good', 'poor']), note: mark });
-      case 'asset':
-        return app.save('asset.create', { ...circuit.assetNamed(dice.pick(['A', 'B', 'C'])), notes: mark });
-      case 'move': {
-        const to = action?.status === 'open' ? 'accepted' : 'in_progress';
-        return (
-          action &&
-          app.save('action.move', { actionId: action.id, expected: action.status, to, reason: mark })
-        );
-      }
-      case 'walk':
-        if (walk?.status !== 'draft') return app.save('walk.start', {});
-        return app.save(dice.pick(['walk.publish', 'walk.delete']), { walkId: walk.id });
     }
   }
 

@@ -1,4 +1,11 @@
-import { derivedId, type CommandName, type InputOf, type Role } from '@racetrack/domain';
+import {
+  derivedId,
+  type CommandName,
+  type Entity,
+  type InputOf,
+  type Records,
+  type Role,
+} from '@racetrack/domain';
 import { afterEach, beforeEach, vi } from 'vitest';
 import { StandIn } from '@/services/backend/stand-in';
 import type { SignedIn } from '@/services/backend/types';
@@ -67,3 +74,13 @@ export function testCircuit() {
     },
   };
 }
+
+export const criticalFinding = (note: string, more = {}) => ({
+  severity: 'critical' as const,
+  note,
+  ...SPOT,
+  ...more,
+});
+
+export const sorted = (records: Records, entity: Entity) =>
+  [...records.all(entity)].sort((a, b) => (a.id < b.id ? -1 : 1));

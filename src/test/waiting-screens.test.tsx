@@ -17,6 +17,7 @@ test('a code that was taken first is renamed from the waiting screen', async () 
   await press('1 not sent');
   expect(await screen.findByText('Inside of the hairpin')).toBeTruthy();
   await press('Rename: New asset K-1');
+  expect(await screen.findByRole('button', { name: 'It is the same asset' })).toBeTruthy();
   await type('Code', 'K-2');
   await press('Save and send');
   expect(await screen.findByText('Everything is sent')).toBeTruthy();

@@ -1,9 +1,12 @@
+import type { Asset } from '@racetrack/domain';
 import { useForm } from 'react-hook-form';
-import { AppButton, AppText, FormMessage, Sheet, TextField } from '@/components/ui';
+import { AppButton, AppText, askToConfirm, FormMessage, Sheet, TextField } from '@/components/ui';
 import { useEngine } from '@/hooks/use-engine';
 import { useSave } from '@/hooks/use-save';
+import { useTask } from '@/hooks/use-task';
 import { titleOf, typedTextsOf } from '@/services/outbox/describe';
 import type { QueuedWrite } from '@/services/outbox/queued-write';
+import { mergeInto, namesakeOf } from '@/services/same-asset';
 
 interface FixSheetProps {
   write: QueuedWrite;
@@ -18,6 +21,18 @@ export function FixSheet({ write, reason, onClose }: FixSheetProps) {
   const form = useForm({ defaultValues: Object.fromEntries(texts.map(({ field, text }) => [field, text])) });
   const save = useSave(form, async (values) => {
     await engine.fix(write, values);
+    onClose();
+  });
+  const namesake = namesakeOf(engine, write);
+  const merge = useTask(async (asset: Asset) => {
+    const question = {
+      title: `Is it the same ${asset.code}?`,
+      message:
+        'Your photos, findings and conditions go to the asset that is already there. Its type, place and notes stay, and yours are dropped.',
+      confirmLabel: 'Use that asset',
+    };
+    if (!(await askToConfirm(question))) return;
+    await mergeInto(engine, write, asset);
     onClose();
   });
 
@@ -44,6 +59,14 @@ export function FixSheet({ write, reason, onClose }: FixSheetProps) {
           autoCorrect={field !== 'code'}
         />
       ))}
+      {namesake && (
+        <AppButton
+          kind="secondary"
+          label="It is the same asset"
+          onPress={() => merge.run(namesake)}
+          busy={merge.busy}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,12 +2,14 @@ import { counted } from '@racetrack/domain';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useContext, useState } from 'react';
+import { useStore } from 'zustand';
 import { WaitingUploads } from '@/components/media/WaitingUploads';
 import { AppButton, BlankState, Notice, Page } from '@/components/ui';
 import { CircuitContext } from '@/hooks/use-circuit';
 import { useEngine } from '@/hooks/use-engine';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useUnsentWrites, type UnsentWrite } from '@/hooks/use-unsent-writes';
+import { isShownAsUpload } from '@/services/outbox/summary';
 import { dotted } from '@/utils/format';
 import { FixSheet } from './FixSheet';
 import { UnsentCard } from './UnsentCard';
@@ -24,9 +26,12 @@ function urgencyOf({ write, blocker }: UnsentWrite): number {
 /** What the server does not hold yet: of the open circuit, or of every circuit when opened from their list. */
 export function WaitingPage() {
   const scope = useContext(CircuitContext);
-  const { connection } = useEngine();
+  const { connection, uploads } = useEngine();
+  const { pending } = useStore(uploads);
   const { online, waiting, refused } = useSyncStatus();
-  const unsent = [...useUnsentWrites(scope?.circuit.id)].sort((a, b) => urgencyOf(a) - urgencyOf(b));
+  const unsent = useUnsentWrites(scope?.circuit.id)
+    .filter(({ write }) => !isShownAsUpload(write, pending))
+    .sort((a, b) => urgencyOf(a) - urgencyOf(b));
   const [shown, setShown] = useState(CARDS_PER_STEP);
   const [fixingKey, setFixingKey] = useState<string>();
   const fixing = unsent.find(({ write }) => write.key === fixingKey)?.write;

@@ -45,6 +45,19 @@ function unlinked(write: QueuedWrite, gone: ReadonlySet<unknown>): QueuedWrite |
   return stands && commands[write.name].input.safeParse(input).success ? loosened : null;
 }
 
+/** The unsent writes that name the record `from`, other than the one that creates it, naming `to` instead. */
+export function relinked(writes: readonly QueuedWrite[], from: string, to: string): QueuedWrite[] {
+  const swap = (value: unknown): unknown =>
+    Array.isArray(value) ? value.map(swap) : value === from ? to : value;
+  return writes
+    .filter((write) => isUnsent(write) && !write.creates.includes(from) && valuesOf(write).includes(from))
+    .map((write) => ({
+      ...write,
+      input: Object.fromEntries(Object.entries(write.input).map(([field, value]) => [field, swap(value)])),
+      changes: write.changes.map((id) => (id === from ? to : id)),
+    }));
+}
+
 export interface DiscardPlan {
   /** The write itself, then those that cannot stand without it. */
   dropped: QueuedWrite[];

@@ -1,5 +1,5 @@
 import { untilAborted, type SyncContext } from '../context';
-import { planDiscard } from './dependants';
+import { planDiscard, relinked } from './dependants';
 import { isUnsent, type QueuedWrite } from './queued-write';
 import { Sender, type OnAnswer } from './sender';
 import { StoredQueue } from './stored-queue';
@@ -80,6 +80,11 @@ export class Outbox {
     const write = this.queue.find(key);
     if (write?.state.kind !== 'refused') return;
     await this.thenSend(this.queue.put({ ...write, input: input ?? write.input, state: WAITING }));
+  }
+
+  /** Points the writes that wait for one record at another. */
+  async relink(from: string, to: string): Promise<void> {
+    for (const write of relinked(this.writes, from, to)) await this.thenSend(this.queue.put(write));
   }
 
   async discard(key: string): Promise<void> {

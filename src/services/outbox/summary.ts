@@ -14,6 +14,11 @@ export interface UnsentCounts {
   refused: number;
 }
 
+/** A photo is one thing to the user, though it is both a write and an upload. */
+export function isShownAsUpload({ name, creates }: QueuedWrite, uploads: readonly PendingUpload[]): boolean {
+  return name === 'media.create' && uploads.some(({ mediaId }) => creates.includes(mediaId));
+}
+
 export function countUnsent(
   writes: readonly QueuedWrite[],
   uploads: readonly PendingUpload[],
@@ -21,13 +26,10 @@ export function countUnsent(
 ): UnsentCounts {
   const blockers = findBlockers(writes);
   const counts = { waiting: 0, refused: 0 };
-  const uploadIds = new Set(uploads.map(({ mediaId }) => mediaId));
   const inScope = (item: { circuitId: string }) => !circuitId || item.circuitId === circuitId;
   for (const write of writes.filter(isUnsent).filter(inScope)) {
     const isRefused = (blockers.get(write.key) ?? write).state.kind === 'refused';
-    // A photo is one thing to the user, though it is both a write and an upload.
-    if (write.name === 'media.create' && write.creates.some((id) => uploadIds.has(id))) continue;
-    counts[isRefused ? 'refused' : 'waiting'] += 1;
+    if (!isShownAsUpload(write, uploads)) counts[isRefused ? 'refused' : 'waiting'] += 1;
   }
   for (const { failed } of uploads.filter(inScope)) counts[failed ? 'refused' : 'waiting'] += 1;
   return counts;

@@ -20,7 +20,7 @@ export interface CircuitSnapshot {
 
 /** While more writes than this drain, each answer would replay all the rest, so replays are spaced out. */
 const LONG_OUTBOX = 50;
-const REPLAY_GAP_MS = 250;
+const REPLAY_GAP_MS_PER_WRITE = 3;
 const READY: Availability = { phase: 'ready' };
 
 /** One circuit as screens see it: the replica, with this user's unconfirmed writes replayed over it. */
@@ -58,8 +58,13 @@ export class CircuitData {
 
   /** The records as they stand now, with no replay left waiting. */
   current(): Records {
-    if (this.replayTimer) this.replay();
+    this.settle();
     return this.state.getState().records;
+  }
+
+  /** Runs a replay that is waiting, so that `state` is exact. */
+  settle(): void {
+    if (this.replayTimer) this.replay();
   }
 
   private unconfirmed(): QueuedWrite[] {
@@ -79,7 +84,7 @@ export class CircuitData {
     const isExtension =
       !this.replayTimer && this.replayed.every(({ input }, i) => writes[i]?.input === input);
     // A save only adds its own changes, so the lists that it leaves alone keep their identity.
-    if (!isExtension) this.replay();
+    if (!isExtension) this.replaySoon();
     else if (writes.length > this.replayed.length) this.layOver(writes.slice(this.replayed.length));
   }
 
@@ -92,8 +97,12 @@ export class CircuitData {
     if (!this.isOpen) return;
     if (this.currentBase().every((part, i) => part === this.base[i]))
       this.state.setState({ availability: this.availabilityOf(this.overlay) });
-    else if (this.replayed.length <= LONG_OUTBOX) this.replay();
-    else this.replayTimer ??= setTimeout(() => this.replay(), REPLAY_GAP_MS);
+    else this.replaySoon();
+  }
+
+  private replaySoon(): void {
+    if (this.replayed.length <= LONG_OUTBOX) this.replay();
+    else this.replayTimer ??= setTimeout(() => this.replay(), this.replayed.length * REPLAY_GAP_MS_PER_WRITE);
   }
 
   private replay(): void {
