@@ -19,7 +19,13 @@ export interface SyncContext extends Device {
   signal: AbortSignal;
 }
 
-/** Calls `stop` when the signal aborts. */
+const stopsOf = new WeakMap<AbortSignal, (() => void)[]>();
+
+/** Calls `stop` when the signal aborts. One listener serves them all, because Node warns of more than ten. */
 export function untilAborted(signal: AbortSignal, stop: () => void): void {
-  signal.addEventListener('abort', stop);
+  if (!stopsOf.has(signal)) {
+    stopsOf.set(signal, []);
+    signal.addEventListener('abort', () => stopsOf.get(signal)?.forEach((each) => each()));
+  }
+  stopsOf.get(signal)?.push(stop);
 }

@@ -42,7 +42,7 @@ export function AssetDetail({ asset }: { asset: Asset }) {
       back={paths.home()}
       right={
         <View className="flex-row items-center gap-1">
-          <PendingMark recordId={asset.id} />
+          <PendingMark compact recordId={asset.id} />
           <ConditionPill condition={asset.condition} />
           <AssetMenu asset={asset} />
         </View>
