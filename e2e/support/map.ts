@@ -75,7 +75,7 @@ export async function zoomInOn(page: Page, outline: LngLat[], position: LatLng, 
   await page.mouse.wheel(0, -300 * steps);
 }
 
-export const placeLine = (page: Page): Locator => page.getByRole('status', { name: 'Place' });
+export const placeLine = (page: Page): Locator => page.getByTestId('place');
 
 export async function metresShown(page: Page): Promise<number> {
   const [, digits = ''] = /([\d,]+) m$/.exec(await placeLine(page).innerText()) ?? [];

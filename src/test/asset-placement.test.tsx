@@ -12,17 +12,23 @@ async function layOutMap() {
 
 const gesture = (name, events) =>
   act(async () => fireGestureHandler(getByGestureTestId(`map-${name}`), events));
-const place = () => screen.getByLabelText('Place');
+const sendFix = ({ lat: latitude, lng: longitude }) =>
+  act(async () =>
+    jest
+      .mocked(watchPositionAsync)
+      .mock.lastCall[1]({ coords: { latitude, longitude, accuracy: 4 }, timestamp: Date.now() }),
+  );
+const place = () => screen.getByTestId('place');
 
 test('a tap and a drag place a new asset, in the suggested sector', async () => {
   const circuit = setUpCircuit();
   await circuit.openAs('admin', circuit.paths.newAsset);
   await layOutMap();
-  await gesture('tap', [{ x: 190, y: 242 }]);
+  await gesture('tap', [{ x: 190, y: 222 }]);
   expect(place()).toHaveTextContent("T2 · driver's right · 2,000 m");
   await gesture(
     'pan',
-    [190, 190, 190].map((x, step) => ({ x, y: 242 + 4 * step })),
+    [190, 190, 190].map((x, step) => ({ x, y: 222 + 4 * step })),
   );
   expect(place()).toHaveTextContent("T2 · driver's left · 2,000 m");
 
@@ -40,26 +46,28 @@ test('a tap and a drag place a new asset, in the suggested sector', async () => 
 test('a fix that arrives after the user has tapped does not move the pin', async () => {
   const circuit = setUpCircuit();
   jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: true });
-  const { lat: latitude, lng: longitude } = circuit.track.positionAt(412, 'right');
-  const sendFix = () =>
-    act(async () =>
-      jest.mocked(watchPositionAsync).mock.lastCall[1]({
-        coords: { latitude, longitude, accuracy: 4 },
-        timestamp: Date.now(),
-      }),
-    );
   await circuit.openAs('admin', circuit.paths.newAsset);
   await layOutMap();
 
   await press('Use my location');
-  await gesture('tap', [{ x: 190, y: 242 }]);
-  await sendFix();
+  await gesture('tap', [{ x: 190, y: 222 }]);
+  await sendFix(circuit.track.positionAt(412, 'right'));
   expect(place()).toHaveTextContent("T2 · driver's right · 2,000 m");
 
   await press('Use my location');
-  await sendFix();
+  await sendFix(circuit.track.positionAt(412, 'right'));
   expect(place()).toHaveTextContent("T1 · driver's right · 412 m");
   expect(screen.getByText('GPS ±4 m')).toBeTruthy();
+});
+
+test('nor does it overrule a position that the form has set meanwhile', async () => {
+  const circuit = setUpCircuit();
+  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: true });
+  await circuit.openAs('inspector', circuit.paths.asset(circuit.addAsset().id));
+  await press('Report finding');
+  await press('Put it at TW-001');
+  await sendFix(circuit.track.positionAt(900, 'left'));
+  expect(place()).toHaveTextContent("T1 · driver's right · 400 m");
 });
 
 test("an edit leaves the position and a colleague's change alone", async () => {

@@ -1,8 +1,8 @@
 import { roundPosition, type LatLng, type PlanePoint, type Sector } from '@racetrack/domain';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { SIZES } from '@/theme/tokens';
 import { describeMap } from './describe-map';
+import { findHome } from './home-view';
 import type { MapFocus, MapLayers, MapPin, MapTap } from './map-types';
 import { MapControls } from './MapControls';
 import { MapRenderer } from './MapRenderer';
@@ -12,10 +12,7 @@ import { pinsUnder } from './scene/markers';
 import { segmentUnder } from './scene/strokes';
 import { useScene } from './scene/use-scene';
 import { useCamera } from './use-camera';
-import { fitPoints, fromScreen, type MapSize, type Viewport } from './viewport';
-
-/** How much ground shows around a lone pin, or around the circuit's centre. */
-const LEAST_HOME_SPAN_M = 300;
+import type { MapSize } from './viewport';
 
 export interface MapBehaviour<Pin extends MapPin> {
   /** What the map shows, for a screen reader. A count of its pins is added. */
@@ -39,20 +36,13 @@ interface MapFrameProps<Pin extends MapPin> extends MapLayers<Pin>, MapBehaviour
   size: MapSize;
 }
 
-/** True where a column of buttons fits beside the whole circuit. */
-function hasRoomBeside(extent: readonly PlanePoint[], home: Viewport, size: MapSize): boolean {
-  const clearOfButtons = fromScreen({ x: size.width - SIZES.target, y: 0 }, home, size).x;
-  return size.height >= 4 * SIZES.target && extent.every(({ x }) => x <= clearOfButtons);
-}
-
 /** Joins camera, scene and renderer, once the map's size is known. */
 export function MapFrame<Pin extends MapPin>(props: MapFrameProps<Pin>) {
   const { ground, sectors, extent, size, label, focus, chosen, onChosenMove, interactive = true } = props;
-  const home = useMemo(() => fitPoints(extent, size, LEAST_HOME_SPAN_M), [extent, size]);
-  const upright = useMemo(() => hasRoomBeside(extent, home, size), [extent, home, size]);
-  const camera = useCamera(ground, size, home, focus);
+  const home = useMemo(() => findHome(extent, size, interactive), [extent, size, interactive]);
+  const camera = useCamera(ground, size, home.view, focus);
   const view = interactive ? camera.drawn : (camera.goal ?? camera.view);
-  const scene = useScene(ground, interactive || !focus ? sectors : null, props, view.pxPerM);
+  const scene = useScene(ground, interactive || !focus ? sectors : null, props, view.pxPerM, home);
   const description = useMemo(() => describeMap(label, scene.markers), [label, scene.markers]);
   const positionAt = (point: PlanePoint): LatLng => roundPosition(ground.plane.toPosition(point));
 
@@ -84,7 +74,7 @@ export function MapFrame<Pin extends MapPin>(props: MapFrameProps<Pin>) {
   return (
     <>
       <MapRenderer {...{ ground, scene, size, camera, description, handle }} onTap={reportTap} />
-      <MapControls camera={camera} home={home} upright={upright} turned={ground.turned}>
+      <MapControls camera={camera} home={home.view} upright={home.upright} turned={ground.turned}>
         {props.buttons}
       </MapControls>
     </>

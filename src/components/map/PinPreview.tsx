@@ -19,10 +19,10 @@ export function PinPreview({ asset, places, onOpen, onClose }: PinPreviewProps) 
     <View
       role="status"
       aria-label="Selected asset"
-      className="absolute inset-x-2 bottom-1 flex-row items-center rounded-card border border-edge bg-card"
+      className="absolute inset-x-2 bottom-0.5 flex-row items-center rounded-card border border-edge bg-card"
     >
       <GlyphButton icon={X} label="Close preview" onPress={onClose} />
-      <Tappable onPress={onOpen} className="flex-1 flex-row items-center gap-1 py-1 pr-2">
+      <Tappable onPress={onOpen} className="flex-1 flex-row items-center gap-1 py-0.5 pr-2">
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <AppText variant="strong" numberOfLines={1} className="shrink">

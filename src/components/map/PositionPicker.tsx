@@ -12,7 +12,7 @@ import {
 } from '@racetrack/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppButton, AppText, ButtonRow } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
@@ -34,6 +34,8 @@ const REFINING_SPAN_M = 200;
 const AWAY_M = 5000;
 /** A pin further than this from the outline is more likely a slip than an asset. */
 const FAR_FROM_TRACK_M = 150;
+
+const isSamePosition = (a: LatLng, b: LatLng | null): boolean => a.lat === b?.lat && a.lng === b.lng;
 
 interface PositionPickerProps {
   value: LatLng | null;
@@ -76,6 +78,7 @@ export function PositionPicker(props: PositionPickerProps) {
   }
   const [usedFix, setUsedFix] = useState<Fix | null>(null);
   const [typing, setTyping] = useState(false);
+  const lastReported = useRef(value);
   const lastSuggested = useRef<Sector | null>(null);
 
   /** A sector that someone chose stays while it holds the pin. One that was only suggested has no such claim. */
@@ -97,12 +100,13 @@ export function PositionPicker(props: PositionPickerProps) {
       const position = roundPosition(fix);
       setUsedFix({ ...fix, ...position });
       setFocus({ position });
-      onChange(position, suggestFor(position));
+      move(position);
     },
   });
 
   function move(position: LatLng, typedM?: number): void {
     myLocation.withdraw();
+    lastReported.current = position;
     onChange(position, suggestFor(position, typedM));
   }
 
@@ -117,6 +121,15 @@ export function PositionPicker(props: PositionPickerProps) {
     setFocus({ position });
   }
 
+  // The form may set a position too, from a draft or an asset. A fix on its way must not overrule that either.
+  const showOutsideChange = useEffectEvent(() => {
+    if (!value || isSamePosition(value, lastReported.current)) return;
+    lastReported.current = value;
+    myLocation.withdraw();
+    setFocus({ position: value });
+  });
+  useLayoutEffect(() => showOutsideChange(), [value]);
+
   const locateIfUnplaced = useEffectEvent(() => void (autoLocate && !value && myLocation.ask()));
   useEffect(() => locateIfUnplaced(), []);
 
@@ -129,8 +142,7 @@ export function PositionPicker(props: PositionPickerProps) {
     );
   }
 
-  const accuracyM =
-    usedFix?.lat === value?.lat && usedFix?.lng === value?.lng ? usedFix?.accuracyM : undefined;
+  const accuracyM = value && isSamePosition(value, usedFix) ? usedFix?.accuracyM : undefined;
   const place = value && track && track.locate(value, sector);
   const named = sector ?? (place && suggestSector(sectors, place.distanceM));
   const coordinates = value && `${value.lat.toFixed(5)}, ${value.lng.toFixed(5)}`;
@@ -152,7 +164,7 @@ export function PositionPicker(props: PositionPickerProps) {
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <AppText
           role="status"
-          aria-label="Place"
+          testID="place"
           variant={value ? 'strong' : 'body'}
           tone={value ? 'ink' : 'soft'}
         >

@@ -18,8 +18,8 @@ export interface ScreenPoint {
 
 const LEAST_PX_PER_M = 0.005;
 const MOST_PX_PER_M = 24;
-/** Room for the pins and labels that stand outside the lap. */
-const FIT_MARGIN_PX = 34;
+/** Room for the pins and labels that stand outside the lap. A large map can spare more. */
+const fitMarginPx = (lengthPx: number): number => Math.max(34, Math.min(64, 0.08 * lengthPx));
 
 const withinZoomLimits = (pxPerM: number): number =>
   Math.max(LEAST_PX_PER_M, Math.min(MOST_PX_PER_M, pxPerM));
@@ -64,7 +64,7 @@ export function fitPoints(points: readonly PlanePoint[], size: MapSize, leastSpa
     north = Math.max(north, y);
   }
   const scaleFor = (lengthPx: number, spanM: number): number =>
-    Math.min(lengthPx / leastSpanM, Math.max(lengthPx - 2 * FIT_MARGIN_PX, lengthPx / 2) / spanM);
+    Math.min(lengthPx / leastSpanM, Math.max(lengthPx - 2 * fitMarginPx(lengthPx), lengthPx / 2) / spanM);
   const pxPerM = Math.min(scaleFor(size.width, east - west), scaleFor(size.height, north - south));
   return { x: (west + east) / 2, y: (south + north) / 2, pxPerM: withinZoomLimits(pxPerM) };
 }

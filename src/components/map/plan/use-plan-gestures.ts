@@ -40,6 +40,7 @@ export function usePlanGestures({ camera, size, handle, onTap }: RendererProps):
       if (recognised) onTap(fromScreen(touch, camera.view, size));
     });
 
+  /* eslint-disable react-hooks/refs -- The builder only stores its callbacks, which run on a touch. */
   const pan = Gesture.Pan()
     .withTestId('map-pan')
     .runOnJS(true)
@@ -59,6 +60,7 @@ export function usePlanGestures({ camera, size, handle, onTap }: RendererProps):
       };
       handle?.onMove(fromScreen(pixel, camera.view, size));
     });
+  /* eslint-enable react-hooks/refs */
 
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')

@@ -1,4 +1,5 @@
 import { rangeLength, type PlanePoint, type Sector } from '@racetrack/domain';
+import type { Home } from '../home-view';
 import { headingAt, stepFrom, type Ground } from './ground';
 
 export interface MapLabel extends PlanePoint {
@@ -25,7 +26,12 @@ function runsClockwise(ring: readonly PlanePoint[]): boolean {
 }
 
 /** Names the start and each sector outside the lap, or else inside. A name with no room waits for a closer zoom. */
-export function placeLabels(ground: Ground, sectors: readonly Sector[], pxPerM: number): MapLabel[] {
+export function placeLabels(
+  ground: Ground,
+  sectors: readonly Sector[],
+  pxPerM: number,
+  home: Home,
+): MapLabel[] {
   const { plane, track } = ground;
   if (!track) return [];
   const clearanceM = Math.max(CLEARANCE_M, CLEARANCE_PX / pxPerM);
@@ -39,6 +45,11 @@ export function placeLabels(ground: Ground, sectors: readonly Sector[], pxPerM: 
         Math.abs(other.x - box.x) < other.halfWidthM + box.halfWidthM + halfHeightM &&
         Math.abs(other.y - box.y) < 3 * halfHeightM,
     );
+  // No label is cut by the edge of the whole view, or lies under its buttons.
+  const isInSight = (box: LabelBox): boolean =>
+    pxPerM < 0.95 * home.view.pxPerM ||
+    (Math.abs(box.x - home.clear.x) + box.halfWidthM <= home.clear.halfWidthM &&
+      Math.abs(box.y - home.clear.y) + halfHeightM <= home.clear.halfHeightM);
   const roomAround = (box: LabelBox): number =>
     Math.min(
       ...[-1, 0, 1].map(
@@ -60,7 +71,7 @@ export function placeLabels(ground: Ground, sectors: readonly Sector[], pxPerM: 
     const outM = clearanceM + Math.abs(heading.dy) * halfWidthM + Math.abs(heading.dx) * halfHeightM;
     const best = [outwards * outM, -outwards * outM]
       .map((leftM) => ({ ...stepFrom(heading, 0, leftM), id, text, halfWidthM }))
-      .find((box) => roomAround(box) > 0.85 * clearanceM && !overlapsAnother(box));
+      .find((box) => isInSight(box) && roomAround(box) > 0.85 * clearanceM && !overlapsAnother(box));
     if (best) placed.push(best);
   }
   return placed;

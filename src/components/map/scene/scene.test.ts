@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { TEST_RING, TEST_SECTORS, TEST_TRACK } from '@/test/test-ring';
 import { describeMap } from '../describe-map';
+import { findHome } from '../home-view';
 import { worstAlongLap, worstNear } from '../lap-bins';
 import { extentStyle, fromZoom, toZoom } from '../mapbox/scale';
 import { fitPoints, fromScreen, isOnScreen, roundLength, toScreen, zoomBy } from '../viewport';
@@ -108,7 +109,8 @@ describe('lines', () => {
 });
 
 test('labels stand outside the lap, and those with no room wait for a closer zoom', () => {
-  const labels = placeLabels(ground, TEST_SECTORS, 0.2);
+  const roomy = findHome(ground.ring, { width: 900, height: 600 }, true);
+  const labels = placeLabels(ground, TEST_SECTORS, 0.2, roomy);
   expect(labels.map(({ text }) => text)).toEqual(['Start', 'T1', 'T2', 'T3']);
   expect(labels.map((label) => TEST_TRACK.locate(ground.plane.toPosition(label)).side)).toEqual(
     Array(4).fill('left'),
@@ -118,8 +120,8 @@ test('labels stand outside the lap, and those with no room wait for a closer zoo
     startM: 50 * n,
     endM: 50 * n + 50,
   }));
-  expect(placeLabels(ground, many, 0.2).length).toBeLessThan(50);
-  expect(placeLabels(ground, many, 4)).toHaveLength(81);
+  expect(placeLabels(ground, many, 0.2, roomy).length).toBeLessThan(50);
+  expect(placeLabels(ground, many, 4, roomy)).toHaveLength(81);
 });
 
 test('a tall lap is laid on its side, turned and never mirrored', () => {
@@ -148,6 +150,22 @@ describe('the viewport', () => {
       x: expect.closeTo(50),
       y: expect.closeTo(70),
     });
+  });
+
+  test('keeps the whole lap clear of the buttons, whichever edge they take', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 300, max: 1400 }),
+        fc.integer({ min: 180, max: 900 }),
+        (width, height) => {
+          const { view, upright } = findHome(ground.ring, { width, height }, true);
+          const clear = upright ? { width: width - 48, height } : { width, height: height - 48 };
+          const points = ground.ring.map((point) => toScreen(point, view, { width, height }));
+          expect(points.filter((point) => !isOnScreen(point, clear, -20))).toEqual([]);
+        },
+      ),
+      SEEDED,
+    );
   });
 
   test('gives a lone point some ground around it', () => {

@@ -1,5 +1,6 @@
 import type { PlanePoint, Sector } from '@racetrack/domain';
 import { useMemo } from 'react';
+import type { Home } from '../home-view';
 import type { MapLayers, MapPin } from '../map-types';
 import { drawDiscs, type Disc } from './discs';
 import type { Ground } from './ground';
@@ -25,6 +26,7 @@ export function useScene<Pin extends MapPin>(
   sectors: readonly Sector[] | null,
   layers: MapLayers<Pin>,
   pxPerM: number,
+  home: Home,
 ): Scene<Pin> {
   const { pins, route, grip, heat, sketch, stretch, me, selected, chosen } = layers;
   const markers = useMemo(() => mergePins(pins ?? [], ground, pxPerM), [pins, ground, pxPerM]);
@@ -37,7 +39,10 @@ export function useScene<Pin extends MapPin>(
       [ground, sectors, route, grip, sketch, stretch, pxPerM],
     ),
     heat: useMemo(() => (heat ?? []).map(ground.plane.toPoint), [heat, ground]),
-    labels: useMemo(() => (sectors ? placeLabels(ground, sectors, pxPerM) : []), [ground, sectors, pxPerM]),
+    labels: useMemo(
+      () => (sectors ? placeLabels(ground, sectors, pxPerM, home) : []),
+      [ground, sectors, pxPerM, home],
+    ),
     discs: useMemo(
       () => drawDiscs(ground, markers, { me, selected, chosen, sketch }),
       [ground, markers, me, selected, chosen, sketch],
