@@ -71,7 +71,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       const page = await newDevice(options);
       await page.goto(path);
       await signIn(page, server, email);
-      await expect(page).toHaveURL(path);
+      // The router writes a slash between a first tab's path and its query.
+      await expect(page).toHaveURL(({ pathname, search }) => pathname.replace(/\b\/$/, '') + search === path);
       return page;
     }),
 });

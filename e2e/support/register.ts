@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
+import { button } from './screen';
 import type { TestCircuit } from './test-circuit';
 
 /** Six assets that differ in every way that a filter can tell. */
@@ -20,14 +21,8 @@ export async function stockRegister(circuit: TestCircuit) {
 
 export const WORST_FIRST = ['AR-2', 'TW-007', 'TW-014', 'AR-10', 'FN-1'];
 
-/** The list recycles its rows, so the order on screen is not the order in the page. */
 export function listedCodes(page: Page): Promise<string[]> {
-  return page.getByTestId('asset-code').evaluateAll((codes) =>
-    codes
-      .filter((code) => code.checkVisibility({ opacityProperty: true }))
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((code) => code.textContent ?? ''),
-  );
+  return page.getByTestId('asset-code').filter({ visible: true }).allTextContents();
 }
 
 export async function expectListed(page: Page, codes: string[]): Promise<void> {
@@ -38,7 +33,7 @@ export const rowOf = (page: Page, code: string) =>
   page.getByTestId('asset-row').filter({ has: page.getByText(code, { exact: true }) });
 
 export const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+  button(page, name).last().click();
 
 /** Tall enough for every row of the stock to be drawn under the map. */
 export const TALL = { viewport: { width: 390, height: 1200 } };

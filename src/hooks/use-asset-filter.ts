@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from 'expo-router';
+import { useIsFocused, useNavigation, useRoute } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { deviceStorage } from '@/services/device/storage';
 import { storageKeys } from '@/services/storage-keys';
@@ -48,8 +48,10 @@ export function useAssetFilter(): [AssetFilter | null, ChangeFilter] {
     ownLink.current = linked;
   }, [linked]);
 
+  // A covered route is left alone: a browser's Back would restore its old parameters, which would look like a link.
+  const isShowing = useIsFocused();
   useEffect(() => {
-    if (!filter) return;
+    if (!filter || !isShowing) return;
     const wanted = toText(filterFromParams(filterToParams(filter)));
     if (wanted === linked) return;
     const timer = setTimeout(() => {
@@ -57,7 +59,7 @@ export function useAssetFilter(): [AssetFilter | null, ChangeFilter] {
       navigation.setParams(filterToParams(filter));
     }, ROUTE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [filter, linked, navigation]);
+  }, [filter, isShowing, linked, navigation]);
 
   return [filter, useCallback((change) => setFilter((old) => old && { ...old, ...change }), [])];
 }

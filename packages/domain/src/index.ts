@@ -47,7 +47,7 @@ export { actionFields } from './commands/actions';
 export { assetFields } from './commands/assets';
 export { checkMediaSize, mediaContentPath, mediaStoragePath } from './commands/media';
 export { circuitFields } from './commands/circuits';
-export { codeOrderKey } from './queries/asset-order';
+export { codeOrderKey, sortAssets } from './queries/asset-order';
 export { conditionFields } from './commands/conditions';
 export { csvFileName, csvText } from './files/csv-text';
 export { declineFields } from './commands/transitions';

@@ -6,16 +6,11 @@ import {
   type AssetRegister,
   type LatLng,
 } from '@racetrack/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useCircuit } from '@/hooks/use-circuit';
 import { showAge, showDay, showMetres } from '@/utils/format';
 import { AssetRow } from './AssetRow';
-
-/** FlashList lays out every item whenever its data changes, so it gets the assets a page at a time. */
-const PAGE_ROWS = 100;
-/** A list that keeps its place would hide an asset that has just failed above its first row. */
-const FOLLOW_THE_DATA = { disabled: true };
+import { LongList, type LongListHandle } from './LongList';
 
 interface AssetListProps {
   assets: readonly Asset[];
@@ -40,14 +35,8 @@ interface AssetListProps {
 export function AssetList(props: AssetListProps) {
   const { assets, register, question, near, past, role = 'button', chosenIds, onScrolled } = props;
   const { timeZone } = useCircuit().circuit;
-  const list = useRef<FlashListRef<Asset>>(null);
-  const [reach, setReach] = useState({ question, rows: PAGE_ROWS });
-  const rows = reach.question === question ? reach.rows : PAGE_ROWS;
-  const data = useMemo(() => assets.slice(0, rows), [assets, rows]);
-
-  useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
-  }, [question]);
+  const list = useRef<LongListHandle>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
 
   function lastCheckOf({ lastCheckedAt: at }: Asset): string {
     if (!at) return past ? 'not yet checked' : 'never checked';
@@ -60,10 +49,9 @@ export function AssetList(props: AssetListProps) {
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
-      data={data}
-      keyExtractor={idOf}
+      data={assets}
       renderItem={({ item }) => (
         <AssetRow
           asset={item}
@@ -79,14 +67,8 @@ export function AssetList(props: AssetListProps) {
       )}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.empty}
-      onEndReached={() => rows < assets.length && setReach({ question, rows: rows * 2 })}
-      onEndReachedThreshold={4}
       onScroll={onScrolled && (({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.y))}
-      maintainVisibleContentPosition={FOLLOW_THE_DATA}
       contentContainerStyle={{ paddingHorizontal: props.inset }}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }
-
-const idOf = ({ id }: Asset): string => id;

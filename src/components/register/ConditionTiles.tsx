@@ -14,6 +14,10 @@ import { toggled } from '@/utils/asset-filter';
 
 export const WORST_TO_BEST = [...CONDITIONS].reverse();
 
+/** In dp. Tiles are equally wide, unless a count needs more. */
+const TILE_FRAME = 36;
+const DIGIT_WIDTH = 9.5;
+
 interface ConditionTilesProps {
   counts: AssetCounts['conditions'];
   chosen: Condition[];
@@ -34,11 +38,9 @@ export function ConditionTiles({ counts, chosen, onChange }: ConditionTilesProps
             aria-checked={isOn}
             aria-label={`${CONDITION_LABELS[condition]}, ${count}`}
             onPress={() => onChange(toggled(chosen, condition))}
-            className="grow justify-center rounded-field"
+            className="flex-1 justify-center rounded-field"
             style={{
-              // Equal widths, unless a count needs more.
-              flexBasis: 'auto',
-              minWidth: '20%',
+              minWidth: TILE_FRAME + groupDigits(count).length * DIGIT_WIDTH,
               backgroundColor: palette[isOn ? TONES[condition].ground : 'card'],
               borderColor: palette[isOn ? condition : 'line'],
               borderWidth: isOn ? 2 : 1,

@@ -5,7 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Rows from 'lucide-react-native/icons/rows-3';
 import { GlyphButton, OverflowMenu } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecordsView } from '@/hooks/use-records';
@@ -25,7 +25,7 @@ export function MapToggle({ room: { sideBySide, cramped, share, choose } }: { ro
   const isMapLarge = share === 'map';
   return (
     <GlyphButton
-      icon={ChevronsUp}
+      icon={Rows}
       label={isMapLarge ? 'Show list' : 'Hide map'}
       onPress={() => choose(isMapLarge ? 'both' : 'list')}
     />

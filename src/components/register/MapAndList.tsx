@@ -17,9 +17,11 @@ interface MapAndListProps {
   /** Fixed above the list. Dragging them moves the panel. */
   controls: ReactNode;
   list: ReactNode;
+  /** Fixed under the list, where it takes no room from the map. */
+  foot: ReactNode;
 }
 
-export function MapAndList({ room, map, controls, list }: MapAndListProps) {
+export function MapAndList({ room, map, controls, list, foot }: MapAndListProps) {
   const { sideBySide, share, height } = room;
   const [controlsHeight, setControlsHeight] = useState(0);
   const [dragged, setDragged] = useState(0);
@@ -68,6 +70,7 @@ export function MapAndList({ room, map, controls, list }: MapAndListProps) {
           </View>
         </GestureDetector>
         <View className="flex-1">{list}</View>
+        {foot}
       </View>
     </View>
   );

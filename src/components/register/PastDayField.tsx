@@ -22,11 +22,7 @@ export function PastDayField({ day, today, onChange }: PastDayFieldProps) {
   }
 
   return (
-    <FieldFrame
-      label={LABEL}
-      hint="What the register said at the end of that day. Empty means today."
-      error={error}
-    >
+    <FieldFrame label={LABEL} hint="What the register said when that day ended." error={error}>
       <CalendarBox
         label={LABEL}
         value={typed}

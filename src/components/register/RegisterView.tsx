@@ -129,6 +129,7 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
             room={room}
             onSelect={() => {
               selection.replace(new Set());
+              if (room.share === 'map') room.choose('both');
               room.giveWay();
             }}
           />
@@ -162,8 +163,13 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
   return (
     <PageBody scroll={false} wide>
       {pastDay && <PastDayBanner day={pastDay} onLeave={() => onFilter({ asOf: null })} />}
-      <MapAndList room={room} map={map} controls={controls} list={list} />
-      {mayChange && <BulkBar selection={selection} register={register} />}
+      <MapAndList
+        room={room}
+        map={map}
+        controls={controls}
+        list={list}
+        foot={mayChange && <BulkBar selection={selection} register={register} />}
+      />
       {filtering && (
         <FilterSheet {...props} query={query} listed={assets.length} onClose={() => setFiltering(false)} />
       )}

@@ -1,4 +1,4 @@
-import { counted, type AssetRegister } from '@racetrack/domain';
+import { counted, sortAssets, type AssetRegister } from '@racetrack/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -61,24 +61,22 @@ export function BulkBar({ selection, register }: { selection: Selection; registe
   return (
     <>
       {ids && (
-        <View className="border-t border-line">
-          <View className="w-full max-w-column self-center px-4 py-2">
-            <ButtonRow>
-              <AppButton grow kind="secondary" label="Cancel" onPress={() => selection.replace(null)} />
-              <AppButton
-                grow
-                label={`Change ${counted(ids.size, 'asset')}`}
-                disabled={ids.size === 0}
-                onPress={() => setChoosing(true)}
-              />
-            </ButtonRow>
-          </View>
+        <View className="border-t border-line px-4 py-2">
+          <ButtonRow>
+            <AppButton grow kind="secondary" label="Cancel" onPress={() => selection.replace(null)} />
+            <AppButton
+              grow
+              label={`Change ${counted(ids.size, 'asset')}`}
+              disabled={ids.size === 0}
+              onPress={() => setChoosing(true)}
+            />
+          </ButtonRow>
         </View>
       )}
       {!ids && result && <UndoBar result={result} onUndone={finishUndo} onDismiss={() => setResult(null)} />}
       {ids && choosing && (
         <BulkSheet
-          assets={register.assets.filter(({ id }) => ids.has(id))}
+          assets={sortAssets(register, 'worst').filter(({ id }) => ids.has(id))}
           onDone={finish}
           onClose={() => setChoosing(false)}
         />

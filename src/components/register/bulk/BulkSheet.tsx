@@ -1,7 +1,5 @@
 import {
   bulkChangeFields,
-  CONDITION_LABELS,
-  CONDITIONS,
   counted,
   parseInput,
   type Asset,
@@ -9,7 +7,7 @@ import {
   type Condition,
 } from '@racetrack/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { ConditionMark } from '@/components/condition/ConditionMark';
+import { CONDITION_CHOICES } from '@/components/condition/condition-choices';
 import { SectorField } from '@/components/sector/SectorField';
 import {
   AppButton,
@@ -26,12 +24,6 @@ import { useSave } from '@/hooks/use-save';
 import { useSubmit } from '@/hooks/use-submit';
 import { changeAssets, type BulkOutcome } from './bulk-edit';
 import { BULK_KIND_LABELS, nameSome, warnOfChange, wordChange } from './bulk-words';
-
-const CONDITION_CHOICES = CONDITIONS.map((value) => ({
-  value,
-  label: CONDITION_LABELS[value],
-  mark: <ConditionMark condition={value} size={14} />,
-}));
 
 const EFFECTS: Record<BulkChange['kind'], string> = {
   condition: 'Each asset gets an entry in its history, in your name.',
