@@ -32,8 +32,7 @@ export async function expectListed(page: Page, codes: string[]): Promise<void> {
 export const rowOf = (page: Page, code: string) =>
   page.getByTestId('asset-row').filter({ has: page.getByText(code, { exact: true }) });
 
-export const tap = (page: Page, name: string | RegExp) =>
-  button(page, name).last().click();
+export const tap = (page: Page, name: string | RegExp) => button(page, name).last().click();
 
 /** Tall enough for every row of the stock to be drawn under the map. */
 export const TALL = { viewport: { width: 390, height: 1200 } };

@@ -21,6 +21,7 @@ export * from './permissions';
 export * from './protocol';
 export * from './queries/actions';
 export { searchRanker } from './queries/asset-search';
+export { prepareSearch } from './queries/asset-search';
 export * from './queries/assets';
 export * from './queries/cache';
 export * from './queries/circuit';

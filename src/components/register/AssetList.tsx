@@ -36,7 +36,10 @@ export function AssetList(props: AssetListProps) {
   const { assets, register, question, near, past, role = 'button', chosenIds, onScrolled } = props;
   const { timeZone } = useCircuit().circuit;
   const list = useRef<LongListHandle>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+  const scrolledTo = useRef(0);
+  useEffect(() => {
+    if (scrolledTo.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [question]);
 
   function lastCheckOf({ lastCheckedAt: at }: Asset): string {
     if (!at) return past ? 'not yet checked' : 'never checked';
@@ -67,7 +70,10 @@ export function AssetList(props: AssetListProps) {
       )}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.empty}
-      onScroll={onScrolled && (({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.y))}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        scrolledTo.current = contentOffset.y;
+        onScrolled?.(contentOffset.y);
+      }}
       contentContainerStyle={{ paddingHorizontal: props.inset }}
     />
   );

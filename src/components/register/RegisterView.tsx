@@ -1,7 +1,8 @@
 import {
-  countAssets,
+  countConditions,
   listAssets,
   mayManage,
+  prepareSearch,
   type Asset,
   type AssetRegister,
   type CalendarDay,
@@ -36,6 +37,7 @@ import { useMapRoom } from './use-map-room';
 const FILL = { flex: 1 };
 /** In dp. A list scrolled this far is being read. */
 const READING_OFFSET = 24;
+const KEYBOARD_PAUSE_MS = 50;
 
 interface RegisterViewProps {
   register: AssetRegister;
@@ -61,7 +63,8 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
     [filter, pastDay, today, circuit.timeZone, near],
   );
   const assets = useMemo(() => listAssets(register, query), [register, query]);
-  const counts = useMemo(() => countAssets(register, query), [register, query]);
+  const counts = useMemo(() => countConditions(register, query), [register, query]);
+  const unplaced = useMemo(() => assets.filter(({ lat }) => lat === null).length, [assets]);
   const { archived = false } = query;
   const total = useMemo(
     () => register.assets.filter(({ archivedAt }) => (archivedAt !== null) === archived).length,
@@ -77,7 +80,7 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
       <View className="gap-2">
         {!room.cramped && (
           <ConditionTiles
-            counts={counts.conditions}
+            counts={counts}
             chosen={filter.condition}
             onChange={(condition) => onFilter({ condition })}
           />
@@ -88,7 +91,11 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
             label="Search by code"
             value={filter.q}
             onChange={(q) => onFilter({ q })}
-            onFocus={room.giveWay}
+            onFocus={() => {
+              room.giveWay();
+              // After the focus has been drawn, while the keyboard slides in.
+              setTimeout(() => prepareSearch(register.assets), KEYBOARD_PAUSE_MS);
+            }}
           />
           <GlyphButton
             kind="secondary"
@@ -151,9 +158,7 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
       onPress={selection.ids ? selection.toggle : openAsset}
       onLongPress={mayChange ? selection.toggle : undefined}
       onScrolled={(offset) => offset > READING_OFFSET && room.giveWay()}
-      header={
-        <ListNotes unplaced={counts.unplaced} whereabouts={whereabouts} inUse={!pastDay && !archived} />
-      }
+      header={<ListNotes unplaced={unplaced} whereabouts={whereabouts} inUse={!pastDay && !archived} />}
       empty={
         <NothingListed cause={isNarrowed ? 'filtered' : pastDay ? 'past' : 'archived'} onFilter={onFilter} />
       }

@@ -14,6 +14,8 @@ export class Copy {
   ) {
     this.unsaved = { from: storedCursor, updates: [], replaced: 0 };
     this.savedWhole = position.whole;
+    // Asking starts the index, which then grows as the history arrives and not when the first asset is opened.
+    records.related('entriesOfAsset', '');
   }
 
   advance(events: readonly RecordEvent[], position: Position): void {

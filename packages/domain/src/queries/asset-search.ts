@@ -6,7 +6,7 @@ import { cachedBy, cachedByLatest } from './cache';
 const searchKeys = cachedBy(({ code, notes }: Asset) => ({
   code: foldText(code),
   loose: looseKey(code),
-  notes: foldText(notes),
+  notes: notes && foldText(notes),
 }));
 
 /** Lower is better: that very code, that code loosely, codes that hold the text, then notes that do. */
@@ -19,6 +19,11 @@ export function searchRanker(q: string): (asset: Asset) => number | null {
     if (keys.code.includes(text) || (loose && keys.loose.includes(loose))) return 2;
     return keys.notes.includes(text) ? 3 : null;
   };
+}
+
+/** Does the first search's extra work now, so that its first keystroke is as quick as the rest. */
+export function prepareSearch(assets: readonly Asset[]): void {
+  for (const asset of assets) searchKeys(asset);
 }
 
 /** The matches, best first. */

@@ -44,10 +44,8 @@ export function startOfLastDays(days: number, today: CalendarDay, timeZone: stri
 const isUncheckedSince = ({ lastCheckedAt }: Asset, since: Timestamp): boolean =>
   lastCheckedAt === null || lastCheckedAt < since;
 
-/** One bit for each part of a query whose other choices can be counted. */
-const [CONDITION, TYPE, SECTOR, UNCHECKED, ARCHIVED] = [1, 2, 4, 8, 16];
-/** The switches only ever narrow the list, so an asset that misses one counts nowhere. */
-const SWITCH = 32;
+/** One bit for each part of a query whose other choices are counted in one pass, and one for all the rest. */
+const [TYPE, SECTOR, UNCHECKED, ARCHIVED, REST] = [1, 2, 4, 8, 16];
 
 /** Tells which parts of the query an asset misses, as bits. Zero is a match. */
 function missFinder({ openActions }: AssetRegister, query: AssetQuery): (asset: Asset) => number {
@@ -57,7 +55,7 @@ function missFinder({ openActions }: AssetRegister, query: AssetQuery): (asset: 
   const sectorIds = wanted(query.sectorIds);
   const { archived = false, unplaced, needsAttention: needy, hasOpenAction, uncheckedSince } = query;
   return (asset) =>
-    (conditions && !conditions.has(asset.condition) ? CONDITION : 0) |
+    (conditions && !conditions.has(asset.condition) ? REST : 0) |
     (types && !types.has(asset.type) ? TYPE : 0) |
     (sectorIds && !sectorIds.has(asset.sectorId) ? SECTOR : 0) |
     (uncheckedSince && !isUncheckedSince(asset, uncheckedSince) ? UNCHECKED : 0) |
@@ -65,7 +63,7 @@ function missFinder({ openActions }: AssetRegister, query: AssetQuery): (asset: 
     ((unplaced && asset.lat !== null) ||
     (needy && !needsAttention(asset, openActions.has(asset.id))) ||
     (hasOpenAction && !openActions.has(asset.id))
-      ? SWITCH
+      ? REST
       : 0);
 }
 
@@ -87,6 +85,13 @@ function tally<Key>(counts: Map<Key, number>, key: Key): void {
   counts.set(key, (counts.get(key) ?? 0) + 1);
 }
 
+/** The assets of each condition under the query's other parts. It stands alone because a list always shows it. */
+export function countConditions(register: AssetRegister, query: AssetQuery): Map<Condition, number> {
+  const counts = new Map<Condition, number>();
+  for (const { condition } of listAssets(register, { ...query, conditions: [] })) tally(counts, condition);
+  return counts;
+}
+
 /** `checkTimes` are the values of `uncheckedSince` to count. */
 export function countAssets(
   register: AssetRegister,
@@ -95,7 +100,7 @@ export function countAssets(
 ): AssetCounts {
   const missesOf = missFinder(register, query);
   const counts: AssetCounts = {
-    conditions: new Map(),
+    conditions: countConditions(register, query),
     types: new Map(),
     sectorIds: new Map(),
     uncheckedSince: new Map(),
@@ -106,7 +111,6 @@ export function countAssets(
   };
   for (const asset of candidates(register, query)) {
     const misses = missesOf(asset);
-    if ((misses & ~CONDITION) === 0) tally(counts.conditions, asset.condition);
     if ((misses & ~TYPE) === 0) tally(counts.types, asset.type);
     if ((misses & ~SECTOR) === 0) tally(counts.sectorIds, asset.sectorId);
     if ((misses & ~ARCHIVED) === 0 && asset.archivedAt !== null) counts.archived++;

@@ -12,9 +12,7 @@ export function sectorsInOrder(records: Records): Sector[] {
 }
 
 export function inSectorOrder(sectors: readonly Sector[]): Sector[] {
-  return sectors
-    .filter(({ archivedAt }) => !archivedAt)
-    .sort(bySectorOrder);
+  return sectors.filter(({ archivedAt }) => !archivedAt).sort(bySectorOrder);
 }
 
 export const sectorKey = (name: string): string => foldText(name).replace(/\s+/g, '');

@@ -7,7 +7,7 @@ import {
   type Condition,
 } from '@racetrack/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { CONDITION_CHOICES } from '@/components/condition/condition-choices';
+import { CONDITION_STEPS } from '@/components/condition/condition-steps';
 import { SectorField } from '@/components/sector/SectorField';
 import {
   AppButton,
@@ -16,6 +16,7 @@ import {
   ChipsField,
   choicesFrom,
   FormMessage,
+  ScaleField,
   Sheet,
   TextField,
 } from '@/components/ui';
@@ -95,7 +96,7 @@ export function BulkSheet({ assets, onDone, onClose }: BulkSheetProps) {
     >
       <ChipsField control={control} name="kind" label="What to do" options={kinds} />
       {kind === 'condition' && (
-        <ChipsField control={control} name="condition" label="Condition" options={CONDITION_CHOICES} />
+        <ScaleField control={control} name="condition" label="Condition" steps={CONDITION_STEPS} />
       )}
       {kind === 'move' && <SectorField control={control} name="sectorId" label="Sector" />}
       {(kind === 'condition' || kind === 'check') && (
