@@ -21,19 +21,21 @@ test('an outline and 2,000 rows end as pins on the map of a new circuit', async 
   const page = await openAs(admin, circuitPaths(id).home());
   await button(page, 'Circuit menu').click();
   await button(page.getByRole('dialog'), 'Import assets').click();
+  await pickFile(page, 'Choose a file', sharedFile('registers/2000-assets.csv'), '2000-assets.csv');
+  await expect(shown(page, 'Range not known · 111 assets').first()).toBeVisible();
   await button(page, 'Load the outline').click();
   await pickFile(page, 'Load a file', sharedFile('outlines/silverstone.geojson'), 'silverstone.geojson');
   await expect(drawn(page, 'outline')).toBeVisible();
   await button(page, 'Back').click();
 
-  await pickFile(page, 'Choose a file', sharedFile('registers/2000-assets.csv'), '2000-assets.csv');
+  await expect(shown(page, /^0 to 32\d m · 111 assets$/)).toBeVisible();
   await expect(tally(page, 'New: 2,000')).toBeVisible();
   await expect(shown(page, '18 missing sectors')).toBeVisible();
   await expect(toggle(page, 'Create missing sectors')).toBeChecked();
   await button(page, 'Import 2,000 assets').click();
   await expect(shown(page, 'Imported 2,000 assets')).toBeVisible();
   await button(page, 'Show on map').click();
-  await expect(page.getByLabel(/2,000 pins/)).toBeVisible();
+  await expect(page.getByLabel(/^Map of assets\. 2,000 pins/)).toBeVisible();
   await expect(drawn(page, 'pins-failed')).toBeVisible();
 
   const { items } = await admin.send('GET', `/circuits/${id}/sectors`);

@@ -1,6 +1,6 @@
 import { Refusal, WRITE_KEY_HEADER } from '@racetrack/domain';
 import type { DateOrder, RegisterReport } from '@racetrack/domain/files';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { feelSaved } from '@/services/device/haptics';
 import { newId } from '@/services/device/ids';
 import { pickFile, type PickedFile } from '@/services/device/pick-file';
@@ -47,7 +47,8 @@ export interface RegisterImport {
 export function useRegisterImport(): RegisterImport {
   const backend = useBackend();
   const catchUp = useCatchUp();
-  const path = `/circuits/${useCircuit().circuit.id}/assets/import`;
+  const { circuit } = useCircuit();
+  const path = `/circuits/${circuit.id}/assets/import`;
   // Where sectors exist already, an unknown one is more often a slip of the pen.
   const firstChoices = { createSectors: useRecords('sector').length === 0, allowImproved: false };
   const [file, setFile] = useState<PickedFile | null>(null);
@@ -89,6 +90,8 @@ export function useRegisterImport(): RegisterImport {
       await catchUp();
       feelSaved();
       setResult(answer);
+      setFile(null);
+      setPreview(null);
     } catch (error) {
       const isStale = error instanceof Refusal && ['state_moved', 'key_reused'].includes(error.code);
       if (isStale) await check(picked, { ...choices, allowImproved: false }, seen);
@@ -108,6 +111,13 @@ export function useRegisterImport(): RegisterImport {
     });
   }
 
+  const revise: RegisterImport['revise'] = (changed) =>
+    step.run(() => check(file!, { ...(preview?.choices ?? firstChoices), ...changed }, preview));
+
+  // Metres and sector ranges follow the outline, which the Admin may go and load with a preview open.
+  const onNewOutline = useEffectEvent(() => preview && revise());
+  useEffect(() => void onNewOutline(), [circuit.outline]);
+
   return {
     file,
     preview,
@@ -115,8 +125,7 @@ export function useRegisterImport(): RegisterImport {
     progress,
     failure,
     choose,
-    revise: (changed) =>
-      step.run(() => check(file!, { ...(preview?.choices ?? firstChoices), ...changed }, preview)),
+    revise,
     store: (skipRejected) => step.run(() => store(file!, preview!, skipRejected)),
   };
 }

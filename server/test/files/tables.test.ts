@@ -114,12 +114,17 @@ test('a workbook keeps its row numbers, and nothing that a spreadsheet spoiled p
   ]);
 });
 
-test('garbled letters are never stored', async () => {
-  const { rejected } = await (
-    await newCircuit()
-  ).importRegister(`\uFEFF${lines('code,type,sector,notes', 'A,fence,T1,SÃ¼dkehre')}`);
-  expect(rejected).toMatchObject([{ line: 2, reason: expect.stringContaining('garbled letters') }]);
-});
+test.each(['Südkehre', 'Überholt', 'Łuk 3', '5 → 6', '£5', 'Râpe à côté'])(
+  '%s is stored, and never in a garbled form',
+  async (notes) => {
+    const garbled = iconv.decode(Buffer.from(notes), 'windows-1252');
+    const file = `\uFEFF${lines('code,type,sector,notes', `A,fence,T1,${notes}`, `B,fence,T1,${garbled}`)}`;
+    expect(await (await newCircuit()).importRegister(file)).toMatchObject({
+      creations: { items: [{ notes }] },
+      rejected: [{ line: 3, reason: expect.stringContaining('garbled letters') }],
+    });
+  },
+);
 
 describe('a file that cannot be read', () => {
   const manyRows = `code,type,sector\n${'A,fence,T1\n'.repeat(LIMITS.registerRows + 1)}`;

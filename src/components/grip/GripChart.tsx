@@ -1,7 +1,7 @@
-import { GRIP_BAND_FLOORS, groupDigits, type GripSegment } from '@racetrack/domain';
+import { GRIP_BAND_FLOORS, GRIP_BAND_LABELS, groupDigits, type GripSegment } from '@racetrack/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect, Text } from 'react-native-svg';
+import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { usePalette } from '@/theme/use-palette';
 import { FONTS } from '@/theme/typography';
 import { showMetres } from '@/utils/format';
@@ -65,15 +65,19 @@ export function GripChart({
       {plotWidth > 0 && (
         <Svg width={width} height={HEIGHT}>
           {bands.map(({ band, top, bottom }) => (
-            <Rect
-              key={band}
-              x={x(0)}
-              width={plotWidth}
-              y={y(top)}
-              height={y(bottom) - y(top)}
-              fill={palette[band]}
-              fillOpacity={0.2}
-            />
+            <G key={band}>
+              <Rect
+                x={x(0)}
+                width={plotWidth}
+                y={y(top)}
+                height={y(bottom) - y(top)}
+                fill={palette[`${band}Tint`]}
+              />
+              <Path d={`M${x(0)} ${y(bottom)}h${plotWidth}`} stroke={palette[band]} strokeDasharray="4 4" />
+              <Text {...label} fill={palette[band]} x={x(lapM) - 6} y={y(bottom) - 6} textAnchor="end">
+                {GRIP_BAND_LABELS[band]}
+              </Text>
+            </G>
           ))}
           {[high, good, monitor, low].map((mu) => (
             <Text key={mu} {...label} x={MARGIN.left - 6} y={y(mu) + 4} textAnchor="end">

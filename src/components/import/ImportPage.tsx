@@ -36,7 +36,7 @@ export function ImportPage() {
   const { file, preview, result, progress, failure, choose, revise, store } = useRegisterImport();
   // The choice holds for one file, so that rows of the next are never skipped unseen.
   const [skippingIn, setSkippingIn] = useState<typeof file>(null);
-  if (result) return <ImportResult report={result} onAnother={choose} />;
+  if (result && !failure) return <ImportResult report={result} onAnother={choose} />;
 
   const skipsRejected = file !== null && skippingIn === file;
   const report = preview?.report;

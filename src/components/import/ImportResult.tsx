@@ -1,14 +1,22 @@
 import { counted } from '@racetrack/domain';
 import type { RegisterReport } from '@racetrack/domain/files';
 import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
+import { CircuitMap } from '@/components/map/CircuitMap';
 import { AppButton, Notice, Page } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
+import { useRecords } from '@/hooks/use-records';
+import { CORNERS } from '@/theme/tokens';
 import { ImportTally } from './ImportTally';
 import { RejectedPanel } from './RejectedPanel';
+
+const MAP_STYLE = { height: 300, borderRadius: CORNERS.card };
 
 export function ImportResult({ report, onAnother }: { report: RegisterReport; onAnother: () => unknown }) {
   const router = useRouter();
   const { circuit, paths } = useCircuit();
+  const assets = useRecords('asset');
+  const pins = useMemo(() => assets.filter(({ archivedAt }) => !archivedAt), [assets]);
   const { created, updated, notPlaced, rejected, missingSectors } = report;
   return (
     <Page
@@ -28,6 +36,9 @@ export function ImportResult({ report, onAnother }: { report: RegisterReport; on
         message="Each asset's history shows what this import changed."
       />
       <ImportTally report={report} />
+      {pins.some(({ lat }) => lat !== null) && (
+        <CircuitMap label="The register" style={MAP_STYLE} pins={pins} interactive={false} />
+      )}
       {notPlaced > 0 && (
         <Notice
           tone="monitor"

@@ -1,5 +1,5 @@
 import { dayInZone, reportLinkState, reportPath, type Report } from '@racetrack/domain';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { AppButton, AppText, askToConfirm, ButtonRow, Panel, Pill, showToast } from '@/components/ui';
 import { useBackend } from '@/hooks/use-backend';
 import { useByline } from '@/hooks/use-byline';
@@ -25,7 +25,7 @@ export function ReportCard({ report, publicUrl }: ReportCardProps) {
   const range = `${showDay(report.from)} to ${showDay(report.to)}`;
   const url = backend.urlOf(reportPath(report));
 
-  const open = useTask(() => openURL(url));
+  const open = useTask(() => Linking.openURL(url));
   const share = useTask(async () => {
     if ((await shareLink(`${circuit.name}: history from ${range}`, publicUrl ?? url)) === 'copied')
       showToast('Link copied');
@@ -52,9 +52,9 @@ export function ReportCard({ report, publicUrl }: ReportCardProps) {
       </AppText>
       {state === 'live' && (
         <ButtonRow>
-          <AppButton grow kind="secondary" label="Share link" onPress={share.run} />
+          <AppButton grow kind="secondary" label="Share" spokenLabel="Share link" onPress={share.run} />
           <AppButton grow kind="secondary" label="Open" onPress={open.run} />
-          <AppButton kind="text" label="Revoke" busy={revoke.busy} onPress={revoke.run} />
+          <AppButton grow kind="danger" label="Revoke" busy={revoke.busy} onPress={revoke.run} />
         </ButtonRow>
       )}
     </Panel>

@@ -4,7 +4,7 @@ export { readingsIdOf } from './grip-survey';
 export { chooseOutline, type Shape } from './outline-choice';
 export { REGISTER_SHAPE } from './register-cells';
 export { importRegister } from './register-import';
-export type { Listing, RegisterReport } from './register-preview';
+export type { RegisterReport } from './register-preview';
 export * from './table';
 export { csvLine } from './csv-text';
 export { auditSection, isReported } from './report/audit-section';

@@ -39,8 +39,10 @@ export function tidyText(text: string): string {
 
 /** What a spreadsheet leaves where a formula failed. */
 const FORMULA_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!)$/;
+/** What Windows makes of the second and later bytes of a UTF-8 letter. */
+const TRAILING_BYTE = '[\u0080-\u00BF€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
 /** UTF-8 that was once read as Windows text ("SÃ¼d"), or a letter that was lost. */
-const GARBLED = /[ÂÃ][\u0080-\u00BF]|â€|\uFFFD/;
+const GARBLED = new RegExp(`[ÂÃÄÅÎ]${TRAILING_BYTE}|[âð]${TRAILING_BYTE}{2}|\uFFFD`);
 
 /** Why this text should not become a code, a name or a note. Text that is stored already is not held to it. */
 export function damageIn(text: string): Unreadable | undefined {

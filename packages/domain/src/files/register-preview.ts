@@ -17,7 +17,7 @@ import type { DateQuestion } from './register-rows';
 import { quoted, type Table } from './table';
 
 /** The first of a list that may be long, and its true length. */
-export interface Listing<Item> {
+interface Listing<Item> {
   count: number;
   items: Item[];
 }

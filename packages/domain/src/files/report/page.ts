@@ -29,6 +29,7 @@ h1 { margin: 0; font-size: 1.8rem; overflow-wrap: anywhere }
 h2 { margin: 2rem 0 0; font-size: 1.2rem }
 p { margin: .25rem 0 }
 a { color: #0150b8 }
+time { white-space: nowrap }
 .soft { color: #40607f }
 nav ul { display: grid; grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr)); gap: .5rem; padding: 0; list-style: none }
 nav a { display: block; height: 100%; box-sizing: border-box; padding: .5rem .75rem; border: 1px solid #c0d0e0; border-radius: 12px; color: inherit; text-decoration: none }
@@ -47,6 +48,7 @@ td.long { min-width: 11rem; white-space: pre-line; overflow-wrap: anywhere }
   .download { display: none }
   .scroll { overflow: visible; margin-top: .4rem }
   h2, section > p { break-after: avoid }
+  td.long { min-width: 7rem }
   tr { break-inside: avoid }
 }`);
 
@@ -97,7 +99,7 @@ export function reportPage(
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${circuit.name}: history from ${from} to ${to}</title><style>${STYLE}</style></head>
 <body><header><h1>${circuit.name}</h1>
-<p><b>History from ${from} to ${to}</b>${circuit.isSample ? ' · A sample circuit, with synthetic records' : ''}</p>
+<p><b>History from <time>${from}</time> to <time>${to}</time></b>${circuit.isSample ? ' · A sample circuit, with synthetic records' : ''}</p>
 <p class="soft">Made ${scope.moment(made.at)} by ${scope.person(made.by)}. Days and times are in ${circuit.timeZone}.
 This report never changes. Its link lasts ${REPORT_LINK_DAYS} days, so print it or save its files to keep it.</p></header>
 <nav aria-label="Contents"><ul>${contents}</ul></nav>
