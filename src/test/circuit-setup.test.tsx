@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { currentEngine } from '@/services/session';
 import { press, renderApp, screen, setUpCircuit, standIn, type } from './render-app';
 
 test('a wrong code is explained, and the right one signs in', async () => {
@@ -61,9 +62,8 @@ test.each(['members', 'sectors', 'settings'] as const)('an inspector cannot open
 
 test('signing out warns of work that is not sent', async () => {
   await renderApp('/account', 'leaver@example.test');
-  const { currentEngine } = jest.requireActual('@/services/session');
-  standIn.force('timeout');
-  await waitFor(() => currentEngine().createCircuit({ name: 'Unsent', country: 'GB', lengthM: 900 }));
+  standIn.force('timeout', 50);
+  await waitFor(() => currentEngine()!.createCircuit({ name: 'Unsent', country: 'GB', lengthM: 900 }));
   await press('Sign out');
   expect(await screen.findByText('Sign out with 1 change not sent?')).toBeOnTheScreen();
   await press('Sign out');
