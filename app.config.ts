@@ -16,6 +16,9 @@ if (mapboxToken && !mapboxToken.startsWith('pk.'))
 /** Android's default of 6 MB would not hold one circuit. This is a ceiling, and reserves nothing. */
 const STORAGE_MB = 512;
 
+/** The Night palette's page colour. Expo cannot import the theme here. */
+const backgroundColor = '#000A14';
+
 const cameraPermission = 'Take photos and videos of assets, damage and repairs.';
 const microphonePermission = 'Record audio notes, and the sound of videos.';
 
@@ -24,6 +27,8 @@ const config: ExpoConfig = {
   slug: 'racetrack',
   scheme: 'racetrack',
   version: '0.1.0',
+  icon: './assets/icon.png',
+  backgroundColor,
   userInterfaceStyle: 'automatic',
   extra: { apiUrl: apiUrl.origin, mapboxToken },
   ios: {
@@ -34,6 +39,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor },
     // A cloud backup would carry a circuit's records off, and bring back an outbox that was sent long ago.
     allowBackup: false,
     // The template and the libraries ask for these. The system's pickers need no storage permission.
@@ -41,10 +47,11 @@ const config: ExpoConfig = {
       (name) => `android.permission.${name}`,
     ),
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: backgroundColor },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
     'expo-font',
+    ['expo-splash-screen', { image: './assets/emblem.png', imageWidth: 240, backgroundColor }],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     [

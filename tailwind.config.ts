@@ -11,7 +11,11 @@ export default {
   theme: {
     extend: {
       // ThemeScope gives these variables their values.
-      colors: Object.fromEntries(Object.keys(PALETTES.night).map((token) => [token, `var(--${token})`])),
+      colors: {
+        ...Object.fromEntries(Object.keys(PALETTES.night).map((token) => [token, `var(--${token})`])),
+        // What a browser shows until the app's code has come.
+        launch: PALETTES.night.page,
+      },
       borderRadius: inPixels(CORNERS),
       spacing: inPixels(SIZES),
     },

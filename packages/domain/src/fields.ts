@@ -60,7 +60,7 @@ export const emailField = z
 
 const COUNTRY_HINT = 'Enter a two-letter country code, such as GB.';
 export const countryField = z
-  .string(COUNTRY_HINT)
+  .string('Choose a country.')
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{2}$/, COUNTRY_HINT);

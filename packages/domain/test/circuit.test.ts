@@ -1,5 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { dayInZone, instantInZone, maySee, personName, rangeInZone, sectorsInOrder, walkView } from '../src';
+import {
+  dayInZone,
+  instantInZone,
+  maySee,
+  personName,
+  rangeInZone,
+  sectorsInOrder,
+  walkProgress,
+  walkView,
+} from '../src';
 import { refusalOf, SPOT, testCircuit } from './test-circuit';
 
 const memberOf = (records, { id }) => records.related('membersByUser', id)[0];
@@ -85,6 +94,22 @@ describe('walks', () => {
       );
     return { ...circuit, walkId, seenByViewer };
   }
+
+  test('a published walk keeps the sectors that it had, checked or not', () => {
+    const { inspector, admin, walkId, records } = walked();
+    const skipped = admin('sector.create', { name: 'Skipped', startM: 10, endM: 20 });
+    inspector('walk.publish', { walkId });
+    const asPublished = () =>
+      walkProgress(records, records.get('walk', walkId)).map(({ sector, unanswered }) => [
+        sector.name,
+        unanswered.length,
+      ]);
+    const before = asPublished();
+    admin('sector.archive', { sectorId: skipped.id });
+    admin('sector.create', { name: 'Later', startM: 20, endM: 30 });
+    expect(before).toContainEqual(['Skipped', 18]);
+    expect(asPublished()).toEqual(before);
+  });
 
   test('publishing waits for uploads, then shows the walk to all and locks it', () => {
     const { inspector, admin, walkId, report, photo, seenByViewer, records } = walked();

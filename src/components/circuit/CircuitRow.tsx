@@ -20,11 +20,7 @@ export function CircuitRow({ circuit }: { circuit: CircuitView }) {
       title={circuit.name}
       subtitle={dotted(circuit.country, showMetres(circuit.lengthM), circuit.isSample && 'Sample data')}
       left={<OutlineThumb outline={circuit.outline} />}
-      right={
-        <View className="self-start">
-          <Pill tone="info" label={ROLE_LABELS[circuit.role]} />
-        </View>
-      }
+      badge={<Pill tone="info" label={ROLE_LABELS[circuit.role]} />}
       onPress={() => router.push(circuitPaths(circuit.id).home())}
     >
       <View className="flex-row flex-wrap gap-x-3">

@@ -28,8 +28,8 @@ export function IncidentFields({ form }: { form: UseFormReturn<IncidentValues> }
       <ChipsField control={control} name="type" label="Type" options={TYPES} />
       <SectorField control={control} name="sectorId" label="Sector" />
       <View className="flex-row gap-2">
-        <CalendarField control={control} name="day" label="Date" className="flex-[3]" />
-        <CalendarField control={control} name="time" label="Circuit time" mode="time" className="flex-[2]" />
+        <CalendarField control={control} name="day" label="Date" className="flex-1" />
+        <CalendarField control={control} name="time" label="Circuit time" mode="time" className="flex-1" />
       </View>
       <View className="flex-row gap-2">
         <TextField
@@ -37,9 +37,9 @@ export function IncidentFields({ form }: { form: UseFormReturn<IncidentValues> }
           name="session"
           label="Session (optional)"
           placeholder="Race 2"
-          className="flex-[3]"
+          className="flex-1"
         />
-        <NumberField control={control} name="cars" label="Cars involved" whole className="flex-[2]" />
+        <NumberField control={control} name="cars" label="Cars involved" whole className="flex-1" />
       </View>
       <TextField control={control} name="description" label="What happened (optional)" multiline />
       <MediaField control={control} name="mediaIds" label="Photos, video and audio" />

@@ -1,6 +1,5 @@
 import { counted, INCIDENT_TYPE_LABELS, type Incident } from '@racetrack/domain';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { AppText, ListRow, Pill } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
@@ -23,11 +22,11 @@ export function IncidentRow({ incident }: { incident: Incident }) {
     <ListRow
       title={dotted(INCIDENT_TYPE_LABELS[incident.type], sector?.name)}
       subtitle={dotted(showMoment(incident.occurredAt, circuit.timeZone), incident.session)}
-      right={
-        <View className="items-end gap-1">
-          <IncidentPill incident={incident} />
+      badge={
+        <>
           <PendingMark recordId={incident.id} />
-        </View>
+          <IncidentPill incident={incident} />
+        </>
       }
       onPress={() => router.push(paths.incident(incident.id))}
     >

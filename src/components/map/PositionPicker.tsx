@@ -14,7 +14,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { AppButton, AppText, ButtonRow } from '@/components/ui';
+import { AppButton, AppText, ButtonRow, useRevealOnError } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecords } from '@/hooks/use-records';
 import { useSectors } from '@/hooks/use-sectors';
@@ -77,6 +77,7 @@ export function PositionPicker(props: PositionPickerProps) {
     if (sector && track && !value) setFocus({ range: sector });
   }
   const [usedFix, setUsedFix] = useState<Fix | null>(null);
+  const frame = useRevealOnError(error);
   const [typing, setTyping] = useState(false);
   const lastReported = useRef(value);
   const lastSuggested = useRef<Sector | null>(null);
@@ -135,7 +136,7 @@ export function PositionPicker(props: PositionPickerProps) {
 
   if (!anchor) {
     return (
-      <View className="gap-2">
+      <View ref={frame} collapsable={false} className="gap-2">
         <WhereQuestion onAnswer={setAround} />
         <PickerError error={error} />
       </View>
@@ -147,7 +148,7 @@ export function PositionPicker(props: PositionPickerProps) {
   const named = sector ?? (place && suggestSector(sectors, place.distanceM));
   const coordinates = value && `${value.lat.toFixed(5)}, ${value.lng.toFixed(5)}`;
   return (
-    <View className={`gap-2 ${fill ? 'grow' : ''}`}>
+    <View ref={frame} collapsable={false} className={`gap-2 ${fill ? 'grow' : ''}`}>
       <View className={`grow overflow-hidden rounded-card border ${error ? 'border-failed' : 'border-line'}`}>
         <CircuitMap
           label="Map for choosing the position"

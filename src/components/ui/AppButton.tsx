@@ -12,6 +12,9 @@ const KINDS = {
   text: { mode: 'text', ink: 'link', ground: null, border: null },
 } as const satisfies Record<string, { mode: string; ink: ColourToken; ground: unknown; border: unknown }>;
 
+/** Paper pulls its icon 16 dp into the label's margin. */
+const BESIDE_ICON = 23;
+
 interface AppButtonProps {
   label: string;
   onPress: () => unknown;
@@ -29,6 +32,7 @@ export function AppButton(props: AppButtonProps) {
   const { label, onPress, kind = 'primary', icon, busy, disabled, grow, spokenLabel } = props;
   const palette = usePalette();
   const { mode, ink, ground, border } = KINDS[kind];
+  const padding = ground ? 16 : 10;
   return (
     <PaperButton
       mode={mode}
@@ -48,9 +52,11 @@ export function AppButton(props: AppButtonProps) {
       ]}
       contentStyle={{
         minHeight: ground ? SIZES.control - 2 : SIZES.target,
-        paddingLeft: icon || busy ? 2 : 0,
       }}
-      labelStyle={[TEXT_STYLES.strong, !icon && !busy && { marginHorizontal: ground ? 16 : 10 }]}
+      labelStyle={[
+        TEXT_STYLES.strong,
+        { marginLeft: icon || busy ? BESIDE_ICON : padding, marginRight: padding },
+      ]}
     >
       {label}
     </PaperButton>

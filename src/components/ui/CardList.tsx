@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -8,20 +7,18 @@ interface CardListProps<Item> {
   empty: ReactElement;
 }
 
-const PADDING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 };
-/** New records go on top, and must come into sight there. */
-const FROM_THE_TOP = { disabled: true };
+const SPACING = { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16, gap: 8 };
 
-/** Cards for a list that grows over the years. Only those in sight are drawn. */
+/** Cards for a list that grows over the years. Rows are not recycled, so the keyboard meets them in order. */
 export function CardList<Item extends { id: string }>({ items, renderRow, empty }: CardListProps<Item>) {
   if (items.length === 0) return empty;
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View className="pb-2">{renderRow(item)}</View>}
-      contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={FROM_THE_TOP}
+      renderItem={({ item }) => renderRow(item)}
+      contentContainerStyle={SPACING}
+      windowSize={7}
     />
   );
 }

@@ -21,6 +21,8 @@ interface ListRowProps {
   left?: ReactNode;
   /** A chevron, unless given, on a row that can be tapped. */
   right?: ReactNode;
+  /** A pill on the title's line, in place of the chevron. The lines below keep the full width. */
+  badge?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -30,19 +32,23 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, left, right, children, onPress, kind = 'card', danger } = props;
+  const { title, subtitle, icon, left, right, badge, children, onPress, kind = 'card', danger } = props;
   const className = `flex-row items-center gap-3 ${KINDS[kind]}`;
   const content = (
     <>
       {icon ? <Glyph icon={icon} tone={danger ? 'failed' : 'soft'} /> : left}
       <View className="flex-1 gap-0.5">
-        <AppText
-          variant={kind === 'card' ? 'strong' : 'body'}
-          tone={danger ? 'failed' : 'ink'}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText
+            variant={kind === 'card' ? 'strong' : 'body'}
+            tone={danger ? 'failed' : 'ink'}
+            numberOfLines={2}
+            className="flex-1"
+          >
+            {title}
+          </AppText>
+          {badge}
+        </View>
         {subtitle ? (
           <AppText variant="caption" tone="soft" numberOfLines={2}>
             {subtitle}
@@ -50,7 +56,11 @@ export function ListRow(props: ListRowProps) {
         ) : null}
         {children}
       </View>
-      {right === undefined && onPress ? <Glyph icon={ChevronRight} tone="muted" size={20} /> : right}
+      {right === undefined && onPress && !badge ? (
+        <Glyph icon={ChevronRight} tone="muted" size={20} />
+      ) : (
+        right
+      )}
     </>
   );
   if (!onPress) return <View className={className}>{content}</View>;

@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useCallback, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/use-go-back';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import { GlyphButton } from './GlyphButton';
+import { RevealingScroll } from './RevealingScroll';
 
 const column = (wide?: boolean): string => `w-full self-center ${wide ? '' : 'max-w-column'}`;
 
@@ -62,13 +63,9 @@ export function PageBody({ children, footer, scroll = true, scrollRef, wide }: P
   return (
     <View className="flex-1 bg-page">
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1 }}
-        >
-          <View className={`grow gap-4 px-4 pb-6 pt-2 ${column(wide)}`}>{children}</View>
-        </ScrollView>
+        <RevealingScroll ref={scrollRef} className={`grow gap-4 px-4 pb-6 pt-2 ${column(wide)}`}>
+          {children}
+        </RevealingScroll>
       ) : (
         <View className={`flex-1 ${column(wide)}`}>{children}</View>
       )}

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToConfirm } from '@/store/confirmation';
 import { CORNERS } from '@/theme/tokens';
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
 import { GlyphButton } from './GlyphButton';
 import { ModalLayer } from './ModalLayer';
+import { RevealingScroll } from './RevealingScroll';
 
 /** The handle, and a strip of the screen behind, in dp. */
 const HEADROOM = 44;
@@ -63,6 +64,7 @@ export function Sheet({ title, subtitle, onClose, children, aside, footer, dirty
             accessibilityLabel={null}
             animationConfigs={SLIDE}
             enableContentPanningGesture={false}
+            enableOverDrag={false}
             enablePanDownToClose={!dirty}
             onClose={onClose}
             handleComponent={SheetHandle}
@@ -99,9 +101,7 @@ export function Sheet({ title, subtitle, onClose, children, aside, footer, dirty
                 {fill ? (
                   <View className="flex-1 gap-2 px-4 pt-1">{children}</View>
                 ) : (
-                  <ScrollView keyboardShouldPersistTaps="handled">
-                    <View className="gap-4 px-4 pb-4 pt-1">{children}</View>
-                  </ScrollView>
+                  <RevealingScroll className="gap-4 px-4 pb-4 pt-1">{children}</RevealingScroll>
                 )}
                 {footer ? (
                   <View className="border-t border-line px-4 py-3">

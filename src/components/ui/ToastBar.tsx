@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
@@ -9,10 +10,9 @@ import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 
-const BRIEF_MS = 3500;
-/** Long enough to read a failure, or to take off a glove and tap Undo. */
-const LONG_MS = 9000;
+/** In dp. A toast must not cover the main action. */
 const ABOVE_FOOTER = 88;
+const TAB_BAR = 64;
 
 const touches = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
@@ -22,23 +22,24 @@ const touches = StyleSheet.create({
 export function ToastBar() {
   const toast = useToast((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
+  const hasTabBar = useSegments<string[]>().includes('(tabs)');
   const act = useTask(() => {
     hideToast();
     return toast?.action?.onPress();
   });
 
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action || toast.failed ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
   }, [toast]);
 
   if (!toast) return null;
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={[toast.action ? touches.passThrough : touches.none, { bottom: bottom + ABOVE_FOOTER }]}
+      style={[
+        toast.action ? touches.passThrough : touches.none,
+        { bottom: bottom + ABOVE_FOOTER + (hasTabBar ? TAB_BAR : 0) },
+      ]}
     >
       <View
         role={toast.failed ? 'alert' : 'status'}

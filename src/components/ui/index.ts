@@ -29,6 +29,7 @@ export { Page, PageBody } from './Page';
 export { Panel, SectionTitle } from './Panel';
 export { PickerSheet } from './PickerSheet';
 export { Pill } from './Pill';
+export { useRevealOnError } from './RevealingScroll';
 export { SearchBox } from './SearchBox';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';

@@ -1,18 +1,9 @@
-import {
-  compareText,
-  mayRunWalk,
-  personName,
-  suggestSector,
-  trackOf,
-  walkProgress,
-  type Walk,
-} from '@racetrack/domain';
+import { mayRunWalk, personName, suggestSector, trackOf, walkProgress, type Walk } from '@racetrack/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { FindingRow } from '@/components/finding/FindingRow';
 import { CircuitMap } from '@/components/map/CircuitMap';
 import { RefusalNotice } from '@/components/sync/RefusalNotice';
-import { Facts, Page, Panel, SectionTitle } from '@/components/ui';
+import { Facts, Page, Panel } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecordsView, useRelated } from '@/hooks/use-records';
 import { useWalkRoute } from '@/hooks/use-walk-route';
@@ -20,6 +11,7 @@ import { CORNERS } from '@/theme/tokens';
 import { showMoment } from '@/utils/format';
 import { RecordingBar } from './RecordingBar';
 import { WalkChecklist } from './WalkChecklist';
+import { WalkFindings } from './WalkFindings';
 import { WalkFooter } from './WalkFooter';
 import { WalkMenu } from './WalkMenu';
 import { WalkPill } from './WalkPill';
@@ -54,7 +46,7 @@ export function WalkDetail({ walk }: { walk: Walk }) {
       right={
         <>
           <WalkPill walk={walk} />
-          {editable && <WalkMenu walkId={walk.id} route={route} />}
+          {editable ? <WalkMenu walkId={walk.id} route={route} /> : <View className="w-1" />}
         </>
       }
       footer={editable && <WalkFooter walkId={walk.id} progress={progress} route={route} />}
@@ -81,16 +73,7 @@ export function WalkDetail({ walk }: { walk: Walk }) {
           />
         </Panel>
       )}
-      {(findings.length > 0 || !editable) && (
-        <View className="gap-2">
-          <SectionTitle title="Findings" aside={findings.length > 0 ? String(findings.length) : 'None'} />
-          {[...findings]
-            .sort((a, b) => compareText(b.observedAt, a.observedAt))
-            .map((finding) => (
-              <FindingRow key={finding.id} finding={finding} />
-            ))}
-        </View>
-      )}
+      <WalkFindings findings={findings} walking={editable} />
       <WalkChecklist walkId={walk.id} progress={progress} editable={editable} hereId={here?.id} />
     </Page>
   );

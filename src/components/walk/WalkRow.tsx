@@ -14,7 +14,7 @@ export function WalkRow({ walk }: { walk: Walk }) {
     <ListRow
       title={showMoment(walk.startedAt, circuit.timeZone)}
       subtitle={personName(records, walk.inspectorId)}
-      right={<WalkPill walk={walk} />}
+      badge={<WalkPill walk={walk} />}
       onPress={() => router.push(paths.walk(walk.id))}
     >
       <AppText variant="caption" tone="muted">

@@ -3,6 +3,7 @@ import { CHECKLIST_VERSION } from '../checklist';
 import { choiceOfId, idField, latField, lngField, timestampField } from '../fields';
 import { LIMITS } from '../limits';
 import { mayRunWalk } from '../permissions';
+import { sectorsInOrder } from '../queries/circuit';
 import { walkView, type WalkView } from '../queries/views';
 import type { RoutePoint, SectorCheck, Walk } from '../records/types';
 import { Refusal } from '../refusal';
@@ -32,6 +33,14 @@ function addLeg(work: Work, walkId: string, points: RoutePoint[]): void {
 
 function removeRoute(work: Work, walkId: string): void {
   for (const leg of work.records.related('legsOfWalk', walkId)) work.remove('routeLeg', leg.id);
+}
+
+function openCheck(work: Work, walkId: string, sectorId: string): SectorCheck {
+  const identity = work.identify('check', derivedId(`${walkId} ${sectorId}`));
+  return (
+    work.records.get('sectorCheck', identity.id) ??
+    work.insert('sectorCheck', { ...identity, walkId, sectorId, results: {} })
+  );
 }
 
 export const startWalk = defineCommand({
@@ -93,10 +102,7 @@ export const answerChecklist = defineCommand({
   run(work, { walkId, sectorId, results: answers }): SectorCheck {
     requireDraft(work, walkId);
     work.require('sector', sectorId, 'sectorId');
-    const identity = work.identify('check', derivedId(`${walkId} ${sectorId}`));
-    const check =
-      work.records.get('sectorCheck', identity.id) ??
-      work.insert('sectorCheck', { ...identity, walkId, sectorId, results: {} });
+    const check = openCheck(work, walkId, sectorId);
     const results = { ...check.results };
     for (const [itemCode, result] of Object.entries(answers)) {
       if (result) results[itemCode] = result;
@@ -125,6 +131,8 @@ export const publishWalk = defineCommand({
     });
     for (const leg of records.related('legsOfWalk', walkId)) work.resend('routeLeg', leg);
     for (const check of records.related('checksOfWalk', walkId)) work.resend('sectorCheck', check);
+    // Records which sectors went unchecked, so that sectors added or archived later do not change this walk.
+    for (const sector of sectorsInOrder(records)) openCheck(work, walkId, sector.id);
     return walkView(records, walk);
   },
 });

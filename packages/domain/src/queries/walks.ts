@@ -11,17 +11,12 @@ export interface SectorProgress {
   failed: number;
 }
 
-/**
- * A walk's checklist, sector by sector. A draft covers the sectors in use. A published walk is a record, so sectors that
- * were archived since stay in it.
- */
+/** A walk's checklist, sector by sector. A draft covers the sectors in use, and a published walk those that it had. */
 export function walkProgress(records: Records, walk: Walk): SectorProgress[] {
   const checks = new Map(records.related('checksOfWalk', walk.id).map((check) => [check.sectorId, check]));
-  const wasInUse = ({ archivedAt }: Sector): boolean =>
-    !archivedAt || (walk.publishedAt !== null && archivedAt > walk.publishedAt);
   return records
     .all('sector')
-    .filter((sector) => checks.has(sector.id) || wasInUse(sector))
+    .filter((sector) => checks.has(sector.id) || (walk.status === 'draft' && !sector.archivedAt))
     .sort(bySectorOrder)
     .map((sector) => {
       const results = checks.get(sector.id)?.results ?? {};

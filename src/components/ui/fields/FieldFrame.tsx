@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
+import { useRevealOnError } from '../RevealingScroll';
 
 /** What every field of a react-hook-form takes. */
 export interface FieldProps<Values extends FieldValues> {
@@ -22,8 +23,9 @@ interface FieldFrameProps {
 
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, error, className = '', children }: FieldFrameProps) {
+  const frame = useRevealOnError(error);
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={frame} collapsable={false} className={`gap-1.5 ${className}`}>
       <AppText variant="label" tone="soft">
         {label}
       </AppText>

@@ -2,6 +2,7 @@ import { inspectionItem } from '../../checklist';
 import { isLowGrip } from '../../grip';
 import { isOpenAction } from '../../permissions';
 import { incidentsBetween } from '../../queries/incidents';
+import { walkProgress } from '../../queries/walks';
 import type { Action, GripSegment, Walk } from '../../records/types';
 import { groupDigits } from '../../text';
 import {
@@ -51,6 +52,8 @@ export function walkSection(scope: ReportScope): ReportSection {
             (walk: Walk) => answersOf(walk).filter(({ result }) => result === wanted).length,
           ]),
         ),
+        'Not checked': (walk) =>
+          walkProgress(scope.records, walk).flatMap(({ unanswered }) => unanswered).length,
         'Failed items': (walk) =>
           answersOf(walk)
             .filter(({ result }) => result === 'fail')
