@@ -22,7 +22,7 @@ const touches = StyleSheet.create({
 export function ToastBar() {
   const toast = useToast((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
-  const hasTabBar = useSegments<string[]>().includes('(tabs)');
+  const hasTabBar = useSegments().some((segment) => segment === '(tabs)');
   const act = useTask(() => {
     hideToast();
     return toast?.action?.onPress();
