@@ -16,6 +16,8 @@ const OPEN = [
   'POST /auth/passkey/verify',
   'GET /.well-known/apple-app-site-association',
   'GET /.well-known/assetlinks.json',
+  'GET /reports/:secret',
+  'GET /reports/:secret/:file',
 ];
 const SIGNED_IN = [
   'GET /account',

@@ -25,6 +25,7 @@ const INSPECTORS = ['admin', 'inspector'] as const;
 
 const CONTENT = Buffer.from('Delivery note');
 const SURVEY = { surveyedOn: '2026-05-01', provider: 'Synthetic' };
+const RANGE = { from: '2026-05-01', to: '2026-05-31' };
 const GRIP_FILE = Buffer.from('distance_m,lat,lng,mu\n0,52.07,-1.01,0.4\n60,52.0705,-1.01,0.7');
 
 const unique = () => randomUUID().slice(0, 8);
@@ -83,6 +84,7 @@ async function uploadedMedia(ring: StaffedCircuit) {
 
 const survey = ({ admin, path }: StaffedCircuit) =>
   idOf(admin.post(`${path}/grip?${new URLSearchParams(SURVEY)}`, GRIP_FILE));
+const report = ({ admin, path }: StaffedCircuit) => idOf(admin.post(`${path}/exports`, RANGE));
 
 let outlines = 0;
 /** A triangle of about the lap's length, never the same twice. */
@@ -207,6 +209,9 @@ export const ROUTE_CASES: Record<string, RouteCase> = {
   'GET C/grip': plain(ALL),
   'GET C/grip/:surveyId': on('surveyId', survey, ALL),
   'POST C/grip': { may: ADMIN, prepare: () => ({ query: SURVEY, body: GRIP_FILE }) },
+  'GET C/exports': plain(ADMIN),
+  'POST C/exports': plain(ADMIN, () => RANGE),
+  'DELETE C/exports/:reportId': on('reportId', report, ADMIN),
 
   'GET /media/:mediaId': on('mediaId', media, ALL),
   'PUT /media/:mediaId/content': on('mediaId', media, ['admin', 'assignee'], () => CONTENT),

@@ -5,6 +5,7 @@ import {
   groupDigits,
   wallClock,
   type CalendarDay,
+  type LapRange,
   type Timestamp,
 } from '@racetrack/domain';
 
@@ -45,6 +46,11 @@ export function showAge(at: Timestamp, timeZone: string, now: number = Date.now(
 /** "1,012 m". */
 export function showMetres(metres: number): string {
   return `${groupDigits(metres)} m`;
+}
+
+/** "982 to 1,308 m". */
+export function showStretch({ startM, endM }: LapRange): string {
+  return `${groupDigits(startM)} to ${showMetres(endM)}`;
 }
 
 /** "Tyre wall · T1 · 1,012 m", without the parts that are absent. */

@@ -5,8 +5,8 @@ import { AppButton, AppText, Panel, Pill } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRelated } from '@/hooks/use-records';
 import { useSectors } from '@/hooks/use-sectors';
-import { dotted } from '@/utils/format';
-import { bandTone, showMu, showStretch } from './grip-words';
+import { dotted, showStretch } from '@/utils/format';
+import { bandTone, showMu } from './grip-words';
 
 /** A segment's figures, the actions already made for it, and on a low one the way to another. */
 export function SegmentCard({ surveyId, segment }: { surveyId: string; segment: GripSegment }) {

@@ -1,12 +1,7 @@
-import { groupDigits, type GripBand, type GripSegment, type LapRange } from '@racetrack/domain';
+import type { GripBand, GripSegment } from '@racetrack/domain';
 import type { Tone } from '@/theme/tokens';
-import { showMetres } from '@/utils/format';
 
 export const bandTone = (band: GripBand): Tone => (band === 'no_data' ? 'neutral' : band);
-
-export function showStretch({ startM, endM }: LapRange): string {
-  return `${groupDigits(startM)} to ${showMetres(endM)}`;
-}
 
 /** Cut, not rounded, so that a poor 0.448 never reads as the 0.45 at which the next band starts. */
 export function showMu(mu: number): string {

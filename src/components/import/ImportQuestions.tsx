@@ -1,8 +1,8 @@
-import { CONDITION_LABELS, counted, groupDigits } from '@racetrack/domain';
+import { CONDITION_LABELS, counted } from '@racetrack/domain';
 import { View } from 'react-native';
 import { AppText, Chip, ChipRow, Panel, SwitchRow } from '@/components/ui';
 import type { Preview, PreviewChoices } from '@/hooks/use-register-import';
-import { dotted, showDay, showMetres } from '@/utils/format';
+import { dotted, showDay, showStretch } from '@/utils/format';
 import { FirstFew } from './FirstFew';
 import { LineNote } from './LineNote';
 
@@ -56,10 +56,7 @@ function SectorQuestion({ preview: { report, choices }, onChoose }: QuestionProp
               {name}
             </AppText>
             <AppText variant="caption" tone="soft">
-              {dotted(
-                measured ? `${groupDigits(startM)} to ${showMetres(endM)}` : 'Range not known',
-                counted(assets, 'asset'),
-              )}
+              {dotted(measured ? showStretch({ startM, endM }) : 'Range not known', counted(assets, 'asset'))}
             </AppText>
           </View>
         )}

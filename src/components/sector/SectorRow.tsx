@@ -1,9 +1,9 @@
-import { counted, groupDigits, type Sector } from '@racetrack/domain';
+import { counted, type Sector } from '@racetrack/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { View } from 'react-native';
 import { AppText, GlyphButton, Tappable } from '@/components/ui';
-import { dotted, showMetres } from '@/utils/format';
+import { dotted, showStretch } from '@/utils/format';
 
 /** Where on the lap the sector lies. One that crosses the start line shows at both ends. */
 function LapShare({ sector: { startM, endM }, lengthM }: { sector: Sector; lengthM: number }) {
@@ -47,7 +47,7 @@ export function SectorRow({ sector, lengthM, assetCount, isFirst, isLast, onEdit
           {name}
         </AppText>
         <AppText variant="caption" tone="soft">
-          {dotted(`${groupDigits(startM)} to ${showMetres(endM)}`, counted(assetCount, 'asset'))}
+          {dotted(showStretch({ startM, endM }), counted(assetCount, 'asset'))}
         </AppText>
         {Math.max(startM, endM) > lengthM && (
           <AppText variant="caption" tone="monitor">
