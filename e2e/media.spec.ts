@@ -9,6 +9,8 @@ test('video and audio are recorded, and play on another device', async ({ circui
   const page = await openAs(circuit.admin, path);
   const twoSecondsOn = /^0:(0[2-9]|[1-5]\d)/;
   await button(page, 'Record video').click();
+  await expect(button(page, 'Start recording')).toBeEnabled();
+  await expectAccessible(page);
   await button(page, 'Start recording').click();
   await expect(page.getByText(twoSecondsOn)).toBeVisible();
   await button(page, 'Stop and keep').click();
@@ -119,7 +121,6 @@ test("a finding's text and photo outlive the viewer, and the app ending with the
 
   await button(page.getByRole('dialog'), 'Take photo').click();
   await expect(button(page, 'Shutter')).toBeEnabled();
-  await expectAccessible(page);
   await page.reload();
   await button(page, 'Report finding').click();
   await expect(note).toHaveValue('Two stacks loose');

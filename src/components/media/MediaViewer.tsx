@@ -8,6 +8,7 @@ import {
 } from '@racetrack/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
@@ -128,7 +129,7 @@ function UploadNotice({ upload, onRetry }: { upload: Upload; onRetry: () => unkn
   return (
     isHere && (
       <Notice
-        tone="monitor"
+        icon={CloudUpload}
         message="Saved on this device. It uploads by itself when there is a connection."
       />
     )

@@ -10,6 +10,7 @@ export function VideoPlayback({ source, onFailure }: { source: MediaSource; onFa
       player={player}
       nativeControls
       playsInline
+      fullscreenOptions={{ enable: true }}
       contentFit="contain"
       style={{ flex: 1, width: '100%', minHeight: 0 }}
     />

@@ -1,5 +1,6 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
-import { AppButton, AppText, ButtonRow, ListRow, Meter, SectionTitle } from '@/components/ui';
+import { AppButton, AppText, GlyphButton, ListRow, Meter, SectionTitle } from '@/components/ui';
 import { useUpload, useUploadLane, useWaitingCaptures } from '@/hooks/use-media';
 import { useTask } from '@/hooks/use-task';
 import type { Announcement } from '@/services/media/captures';
@@ -33,21 +34,17 @@ function UploadRow({ media }: { media: Announcement }) {
       icon={MEDIUM_ICONS[media.kind]}
       title={title}
       subtitle={dotted(state, showBytes(media.sizeBytes))}
+      right={<GlyphButton icon={Trash} label={`Remove ${title}`} onPress={remove.run} />}
     >
-      {failure && (
-        <AppText variant="caption" tone="failed">
-          {failure}
-        </AppText>
-      )}
       {progress !== undefined && <Meter label={`Uploading ${title}`} fraction={progress} />}
-      <View className="mt-2">
-        <ButtonRow>
-          {progress === undefined && (
-            <AppButton kind="secondary" label="Retry" spokenLabel={`Retry ${title}`} onPress={retry.run} />
-          )}
-          <AppButton kind="danger" label="Remove" spokenLabel={`Remove ${title}`} onPress={remove.run} />
-        </ButtonRow>
-      </View>
+      {failure && (
+        <View className="items-start gap-2">
+          <AppText variant="caption" tone="failed">
+            {failure}
+          </AppText>
+          <AppButton kind="secondary" label="Retry" spokenLabel={`Retry ${title}`} onPress={retry.run} />
+        </View>
+      )}
     </ListRow>
   );
 }
