@@ -77,7 +77,7 @@ export function IncidentDetail({ incident }: { incident: Incident }) {
           <View className="items-end gap-1">
             <IncidentPill incident={incident} />
             <PendingMark recordId={incidentId} />
-          </View>{' '}
+          </View>
           <OverflowMenu
             title="Incident"
             items={[
