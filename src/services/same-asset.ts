@@ -21,7 +21,5 @@ export async function mergeInto(
 ): Promise<void> {
   const { mediaIds = [] } = write.input as InputOf<'asset.create'>;
   if (mediaIds.length > 0) await engine.submit(write.circuitId, 'asset.update', { assetId, mediaIds });
-  // The asset is the first record that the command makes.
-  await engine.outbox.relink(String(write.creates[0]), assetId);
-  await engine.outbox.discard(write.key);
+  await engine.outbox.discard(write.key, assetId);
 }

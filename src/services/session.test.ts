@@ -33,7 +33,7 @@ async function launch() {
   }));
   vi.doMock('./device/ids', () => ({ newId: () => crypto.randomUUID() }));
   vi.doMock('./device/retry-cues', () => ({ watchRetryCues: () => () => {} }));
-  vi.doMock('./media/lanes', () => ({ laneOf() {} }));
+  vi.doMock('./media/lanes', () => ({ laneOf: () => ({ dropUploadedFiles() {} }) }));
   vi.doMock('./backend/connect', () => ({
     connectBackend: (token: TokenSource) => circuit.server.connect(token),
   }));

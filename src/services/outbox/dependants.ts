@@ -45,17 +45,14 @@ function unlinked(write: QueuedWrite, gone: ReadonlySet<unknown>): QueuedWrite |
   return stands && commands[write.name].input.safeParse(input).success ? loosened : null;
 }
 
-/** The unsent writes that name the record `from`, other than the one that creates it, naming `to` instead. */
-export function relinked(writes: readonly QueuedWrite[], from: string, to: string): QueuedWrite[] {
+function relinked(write: QueuedWrite, from: unknown, to: string): QueuedWrite {
   const swap = (value: unknown): unknown =>
     Array.isArray(value) ? value.map(swap) : value === from ? to : value;
-  return writes
-    .filter((write) => isUnsent(write) && !write.creates.includes(from) && valuesOf(write).includes(from))
-    .map((write) => ({
-      ...write,
-      input: Object.fromEntries(Object.entries(write.input).map(([field, value]) => [field, swap(value)])),
-      changes: write.changes.map((id) => (id === from ? to : id)),
-    }));
+  return {
+    ...write,
+    input: Object.fromEntries(Object.entries(write.input).map(([field, value]) => [field, swap(value)])),
+    changes: write.changes.map((id) => (id === from ? to : id)),
+  };
 }
 
 export interface DiscardPlan {
@@ -65,12 +62,17 @@ export interface DiscardPlan {
   unlinked: QueuedWrite[];
 }
 
-export function planDiscard(writes: readonly QueuedWrite[], discarded: QueuedWrite): DiscardPlan {
+/** `heirId` takes the place of the write's own record, which is the first that it creates. */
+export function planDiscard(
+  writes: readonly QueuedWrite[],
+  discarded: QueuedWrite,
+  heirId?: string,
+): DiscardPlan {
   const plan: DiscardPlan = { dropped: [discarded], unlinked: [] };
   const gone = new Set<unknown>(discarded.creates);
   for (const write of writes.filter(isUnsent)) {
     if (write.key === discarded.key || !valuesOf(write).some((value) => gone.has(value))) continue;
-    const kept = unlinked(write, gone);
+    const kept = unlinked(heirId ? relinked(write, discarded.creates[0], heirId) : write, gone);
     if (kept) {
       plan.unlinked.push(kept);
     } else {

@@ -1,5 +1,5 @@
 import { untilAborted, type SyncContext } from '../context';
-import { planDiscard, relinked } from './dependants';
+import { planDiscard } from './dependants';
 import { isUnsent, type QueuedWrite } from './queued-write';
 import { Sender, type OnAnswer } from './sender';
 import { StoredQueue } from './stored-queue';
@@ -82,15 +82,11 @@ export class Outbox {
     await this.thenSend(this.queue.put({ ...write, input: input ?? write.input, state: WAITING }));
   }
 
-  /** Points the writes that wait for one record at another. */
-  async relink(from: string, to: string): Promise<void> {
-    for (const write of relinked(this.writes, from, to)) await this.thenSend(this.queue.put(write));
-  }
-
-  async discard(key: string): Promise<void> {
+  /** With `heirId`, the writes that waited for its record go to that one, in their order. */
+  async discard(key: string, heirId?: string): Promise<void> {
     const write = this.queue.find(key);
     if (!write || !isUnsent(write)) return;
-    const { dropped, unlinked } = planDiscard(this.writes, write);
+    const { dropped, unlinked } = planDiscard(this.writes, write, heirId);
     for (const dependant of unlinked) await this.thenSend(this.queue.put(dependant));
     await this.thenSend(this.queue.remove(dropped.map((gone) => gone.key)));
     for (const listener of this.discardListeners) dropped.forEach((gone) => listener(gone));
