@@ -1,6 +1,5 @@
 import {
   ACTION_STATUS_LABELS,
-  dayInZone,
   isOpenAction,
   mayEditAction,
   movesFor,
@@ -21,6 +20,7 @@ import { AppText, Facts, GlyphButton, Notice, Page, Panel, Pill } from '@/compon
 import { useByline } from '@/hooks/use-byline';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecordsView } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
 import { dotted, showDay, showMetres } from '@/utils/format';
 import { dueWords, STATUS_TONES, stepWord } from './action-words';
 import { ActionButtons } from './ActionButtons';
@@ -33,7 +33,7 @@ export function ActionDetail({ action }: { action: Action }) {
   const byline = useByline();
   const { id, status, origin, dueOn, startM, endM, evidenceMediaIds } = action;
   const finding = records.get('finding', action.findingId ?? '');
-  const due = dueWords(action, dayInZone(Date.now(), circuit.timeZone));
+  const due = dueWords(action, useToday(circuit.timeZone));
 
   return (
     <Page

@@ -1,6 +1,5 @@
 import {
   ACTION_STATUS_LABELS,
-  dayInZone,
   findingHeadline,
   takesEvidence,
   isOpenAction,
@@ -13,6 +12,7 @@ import { PendingMark } from '@/components/sync/PendingMark';
 import { AppText, ListRow, Pill, type RowKind } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecordsView } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
 import { dotted } from '@/utils/format';
 import { dueWords } from './action-words';
 
@@ -28,7 +28,7 @@ export function ActionRow({ action, kind = 'card', onOpen }: ActionRowProps) {
   const router = useRouter();
   const { circuit, paths } = useCircuit();
   const records = useRecordsView();
-  const due = dueWords(action, dayInZone(Date.now(), circuit.timeZone));
+  const due = dueWords(action, useToday(circuit.timeZone));
   const status = ACTION_STATUS_LABELS[action.status];
   const isUrgent = action.priority === 'urgent' && takesEvidence(action);
   const assignee = action.assigneeId

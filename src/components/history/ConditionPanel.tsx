@@ -5,18 +5,20 @@ import {
   daysBetween,
   timelineSummary,
   type Asset,
+  type CalendarDay,
 } from '@racetrack/domain';
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { AppButton, BusyState, Panel } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useHistoryReady, useRecordsView } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
 import { showSpan } from '@/utils/format';
 import { ConditionBar } from './ConditionBar';
 import { TimelineItem } from './TimelineItem';
 
-function timeInCondition({ condition, conditionSince }: Asset, timeZone: string): string {
-  const days = daysBetween(dayInZone(conditionSince, timeZone), dayInZone(Date.now(), timeZone));
+function timeInCondition({ condition, conditionSince }: Asset, today: CalendarDay, timeZone: string): string {
+  const days = daysBetween(dayInZone(conditionSince, timeZone), today);
   return `${CONDITION_LABELS[condition]} ${days > 0 ? `for ${showSpan(days)}` : 'since today'}`;
 }
 
@@ -25,10 +27,11 @@ export function ConditionPanel({ asset }: { asset: Asset }) {
   const router = useRouter();
   const { circuit, paths } = useCircuit();
   const records = useRecordsView();
+  const today = useToday(circuit.timeZone);
   const isHistoryReady = useHistoryReady();
 
   return (
-    <Panel title="Condition" aside={timeInCondition(asset, circuit.timeZone)}>
+    <Panel title="Condition" aside={timeInCondition(asset, today, circuit.timeZone)}>
       {isHistoryReady ? (
         <>
           <ConditionBar entries={records.related('entriesOfAsset', asset.id)} />
