@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ASSET_TYPE_LABELS, counted, ESCALATIONS, unresolvedFindings } from '@racetrack/domain';
-import { useForm, useFormState } from 'react-hook-form';
-import { FieldFrame, FormSheet, Notice, showToast } from '@/components/ui';
+import { useForm } from 'react-hook-form';
+import { FieldFrame, FormSheet, showToast } from '@/components/ui';
 import { useRecordsView } from '@/hooks/use-records';
 import { useSubmit } from '@/hooks/use-submit';
 import { dotted } from '@/utils/format';
@@ -30,7 +30,6 @@ export function FindingSheet({ onClose, assetId, walkId, incidentId, itemCode }:
     resolver: zodResolver(findingForm),
     defaultValues: { assetId: assetId ?? null, itemCode: itemCode ?? null, note: '', mediaIds: [] },
   });
-  const { errors } = useFormState({ control: form.control, name: 'position' });
 
   return (
     <FormSheet
@@ -39,11 +38,6 @@ export function FindingSheet({ onClose, assetId, walkId, incidentId, itemCode }:
       form={form}
       draftKey={`finding:${assetId ?? walkId ?? incidentId}:${itemCode ?? ''}`}
       saveLabel="Save finding"
-      notice={
-        errors.position && (
-          <Notice tone="failed" message="It needs a location. Set one at the end of this form." />
-        )
-      }
       onClose={onClose}
       onSave={async ({ position, ...fields }) => {
         await submit('finding.report', { ...fields, ...position, walkId, incidentId });

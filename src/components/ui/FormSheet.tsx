@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSave } from '@/hooks/use-save';
 import { AppButton } from './AppButton';
@@ -14,8 +13,6 @@ interface FormSheetProps<Values extends FieldValues, Parsed extends FieldValues>
   /** Names the copy of the half-filled form that outlives a restart. */
   draftKey: string;
   saveLabel: string;
-  /** Points to an error that may be out of sight. */
-  notice?: ReactNode;
   onSave: (values: Parsed) => Promise<unknown>;
   onClose: () => void;
   children: ReactNode;
@@ -25,7 +22,7 @@ interface FormSheetProps<Values extends FieldValues, Parsed extends FieldValues>
 export function FormSheet<Values extends FieldValues, Parsed extends FieldValues>(
   props: FormSheetProps<Values, Parsed>,
 ) {
-  const { title, subtitle, form, draftKey, saveLabel, notice, onSave, onClose, children } = props;
+  const { title, subtitle, form, draftKey, saveLabel, onSave, onClose, children } = props;
   const draft = useFormDraft(draftKey, form);
   const { dirtyFields } = useFormState({ control: form.control });
 
@@ -46,7 +43,6 @@ export function FormSheet<Values extends FieldValues, Parsed extends FieldValues
       onClose={close}
       footer={
         <>
-          {notice ? <View className="w-full">{notice}</View> : null}
           <FormMessage control={form.control} />
           <AppButton grow label={saveLabel} busy={save.busy} onPress={save.run} />
         </>
