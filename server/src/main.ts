@@ -1,10 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer, type Server, type ServerOptions as HttpOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { pino, stdSerializers, type DestinationStream } from 'pino';
-import { createApp } from './app';
+import { createApp, mountRoutes } from './app';
 import { openDatabase } from './db/database';
-import { listenToPostgres } from './db/notifications';
 import { sweepExpired } from './lib/auth/sweep';
 import { HOUR_MS, MINUTE_MS } from './lib/clock';
 import { sweepMedia } from './lib/media/sweep';
@@ -30,12 +29,14 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function listen({ host, port }: Settings): Promise<Server> {
+async function listen({ host, port }: Settings, classes: HttpOptions): Promise<Server> {
   // A 200 MB video over a poor signal takes far longer than Node's five minutes. Silence still ends a request.
   // Connections are kept longer than a proxy keeps them, so that it never reuses one that we are closing.
-  const server = createServer({ requestTimeout: 6 * HOUR_MS, keepAliveTimeout: 75_000 }).setTimeout(
-    2 * MINUTE_MS,
-  );
+  const server = createServer({
+    ...classes,
+    requestTimeout: 6 * HOUR_MS,
+    keepAliveTimeout: 75_000,
+  }).setTimeout(2 * MINUTE_MS);
   try {
     await once(server.listen(port, host), 'listening');
     return server;
@@ -55,8 +56,9 @@ async function drain(server: Server): Promise<void> {
   clearTimeout(deadline);
 }
 
-function followOtherInstances(databaseUrl: string, services: Services, live: LiveEndpoint) {
+async function followOtherInstances(databaseUrl: string, services: Services, live: LiveEndpoint) {
   const { rooms, circuits, background, log } = services;
+  const { listenToPostgres } = await import('./db/notifications');
   return listenToPostgres(
     databaseUrl,
     {
@@ -81,7 +83,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const { webDir, output = process.stdout } = options;
   const log = pino({ level: settings.logLevel, serializers: { err: describeError } }, output);
   const db = await openDatabase(settings);
-  const server = await listen(settings).catch(async (error) => {
+  const { app, classes } = createApp();
+  const server = await listen(settings, classes).catch(async (error) => {
     await db.destroy();
     throw error;
   });
@@ -89,7 +92,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
   const services = createServices({ ...settings, publicUrl }, db, log, (line) => output.write(`${line}\n`));
 
-  server.on('request', createApp(services, webDir));
+  server.on('request', mountRoutes(app, services, webDir));
   const live = new LiveEndpoint(server, services);
   services.background.every(HOUR_MS, 'clear expired sign-ins', () => sweepExpired(db));
   services.background.every(HOUR_MS, 'clear leftover media files', () => sweepMedia(db, services.media));

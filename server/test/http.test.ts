@@ -41,10 +41,11 @@ afterAll(async () => {
 
 describe('the web app', () => {
   test.each(['/', '/sign-in', '/account', '/circuit/1/asset/2'])(
-    'answers %s with its page, which is checked at each use',
+    'answers %s with its page, which is fetched at each use',
     async (path) => {
       const { text, headers } = await server.nobody.send('GET', path, undefined, AS_BROWSER);
       expect([text, headers.get('cache-control')]).toEqual([PAGE, 'public, max-age=0']);
+      expect([headers.get('etag'), headers.get('last-modified')]).toEqual([null, null]);
     },
   );
 

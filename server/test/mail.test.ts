@@ -101,3 +101,11 @@ test('an invitation stands when its mail fails', async () => {
     { role: 'assignee' },
   ]);
 });
+
+test('one person cannot have more than a hundred invitations mailed in ten minutes', async () => {
+  const { admin, members } = await circuitOfAdmin('Test Ring');
+  for (let count = 0; count < 103; count++)
+    await admin.post(members, { email: `crew-${count}@example.test`, role: 'viewer' });
+  await server.stop();
+  expect(inbox.filter(({ headers }) => headers.includes('invited'))).toHaveLength(100);
+});

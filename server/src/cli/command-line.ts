@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { SetupError } from '../lib/settings';
+import { keepHeapSmall } from '../lib/small-heap';
 import { VERSION } from '../lib/version';
 
 const HELP = `Racetrack ${VERSION}: asset register, inspections and maintenance for race circuits
@@ -51,6 +52,7 @@ async function dispatch(args: string[], webDir: URL): Promise<unknown> {
   switch (command) {
     case 'serve':
       if (path) throw new UsageError(`Unexpected ${path}.`);
+      keepHeapSmall();
       return (await import('./serve')).serve(fileURLToPath(webDir));
     case 'backup':
       return (await import('./backup-commands')).backupCommand(path);

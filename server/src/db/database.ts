@@ -4,8 +4,6 @@ import { join } from 'node:path';
 import { Kysely, Migrator } from 'kysely';
 import { SetupError, type Settings } from '../lib/settings';
 import { migrationsFor } from './migrations';
-import { postgresDialect } from './postgres';
-import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
 export const SQLITE_FILE = 'racetrack.sqlite';
@@ -31,7 +29,9 @@ async function open(
   let db: Database | undefined;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(join(dataDir, SQLITE_FILE));
+    const dialect = databaseUrl
+      ? (await import('./postgres')).postgresDialect(databaseUrl)
+      : (await import('./sqlite')).sqliteDialect(join(dataDir, SQLITE_FILE));
     db = new Kysely<Tables>({ dialect });
     await prepare(db);
     return db;

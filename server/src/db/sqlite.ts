@@ -36,8 +36,12 @@ function openFile(path: string): SqliteDatabase {
   file.pragma('synchronous = FULL');
   // On macOS a plain fsync leaves the data in the drive's cache.
   file.pragma('fullfsync = ON');
+  // In KiB. Records are read from memory, and the system caches the file anyway.
+  file.pragma('cache_size = -2000');
+  // In pages of 4 KiB. A checkpoint costs two more syncs, and pages that change often are copied fewer times.
+  file.pragma('wal_autocheckpoint = 4000');
   // An import swells the log. This gives the space back.
-  file.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
+  file.pragma(`journal_size_limit = ${20 * 1024 * 1024}`);
   const statements = new LRUCache<string, SqliteStatement>({
     max: 300,
     memoMethod: (sql) => file.prepare(sql),

@@ -1,5 +1,4 @@
 import { ROLE_LABELS, type Circuit, type Member } from '@racetrack/domain';
-import { createTransport } from 'nodemailer';
 import type { RunningSettings } from './settings';
 
 export interface Mailer {
@@ -11,10 +10,15 @@ export interface Mailer {
 const TIMEOUTS_MS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
 
 function smtpMailer(url: string, { mailFrom, publicUrl }: RunningSettings): Mailer {
-  const transport = createTransport({ url, ...TIMEOUTS_MS });
   // Plain text only, so that a circuit's or a person's name can never become markup.
   async function send(to: string, subject: string, ...paragraphs: string[]): Promise<void> {
-    await transport.sendMail({ from: mailFrom, to, subject, text: `${paragraphs.join('\n\n')}\n` });
+    const { createTransport } = await import('nodemailer');
+    await createTransport({ url, ...TIMEOUTS_MS }).sendMail({
+      from: mailFrom,
+      to,
+      subject,
+      text: `${paragraphs.join('\n\n')}\n`,
+    });
   }
   return {
     sendCode: (email, code) =>

@@ -42,13 +42,15 @@ function readCursor(cursor: string): SortKey {
 }
 
 /**
- * One page of items that are sorted by `keyOf`. The cursor is the last item's key and not its position, so adding
+ * One page of the wanted items, which are sorted by `keyOf`. It looks no further than it must.
+ * The cursor is the last item's key and not its position, so adding
  * or removing others between two requests neither skips nor repeats an item.
  */
 export function pageOf<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => SortKey,
   { limit, after }: z.output<typeof pageQuery>,
+  isWanted: (item: Item) => boolean = () => true,
 ): Page<Item> {
   let start = 0;
   if (after) {
@@ -59,7 +61,13 @@ export function pageOf<Item>(
       else end = middle;
     }
   }
-  const page = items.slice(start, start + limit);
-  const last = start + limit < items.length ? page.at(-1) : undefined;
+  const page: Item[] = [];
+  let last: Item | undefined;
+  for (let index = start; index < items.length && !last; index++) {
+    const item = items[index] as Item;
+    if (!isWanted(item)) continue;
+    if (page.length < limit) page.push(item);
+    else last = page.at(-1);
+  }
   return { items: page, next: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null };
 }

@@ -3,9 +3,10 @@ import {
   codeOrderKey,
   CONDITIONS,
   idField,
+  registerOf,
   requireRecord,
+  scanAssets,
   searchRanker,
-  selectAssets,
   shortTextField,
   type AssetQuery,
   type ConditionEntry,
@@ -44,8 +45,8 @@ export const assetRoutes: Route[] = [
     query: pageQuery.extend(assetFilters.shape),
     handle({ records, query }) {
       const rankOf = query.q ? searchRanker(query.q) : undefined;
-      const assets = selectAssets(records, toAssetQuery(query));
-      return pageOf(assets, (asset) => [rankOf?.(asset) ?? 0, codeOrderKey(asset)], query);
+      const { inOrder, matches } = scanAssets(registerOf(records), toAssetQuery(query));
+      return pageOf(inOrder, (asset) => [rankOf?.(asset) ?? 0, codeOrderKey(asset)], query, matches);
     },
   }),
   memberRoute({

@@ -8,16 +8,21 @@ import {
   type Media,
   type Member,
 } from '@racetrack/domain';
+import { countAttempt } from '../lib/auth/attempts';
 import { runs } from '../lib/circuits/operation';
 import type { Written } from '../lib/circuits/write-batch';
 import { memberRoute, write, type MemberCall, type Route } from './route';
 
+/** Anyone may become an Admin, and must not get a bulk mailer with it. Past this, invitations stand but send no mail. */
+const INVITATION_MAILS_IN_TEN_MINUTES = 100;
+
 function sendInvitation({ services, records, circuitId, account }: MemberCall, { answer }: Written): void {
   const circuit = requireRecord(records, 'circuit', circuitId);
   const invitedBy = account.name ? `${account.name} (${account.email})` : account.email;
-  services.background.run('send an invitation', () =>
-    services.mailer.sendInvitation(answer as Member, circuit, invitedBy),
-  );
+  services.background.run('send an invitation', async () => {
+    await countAttempt(services.db, `invitation ${account.id}`, INVITATION_MAILS_IN_TEN_MINUTES);
+    await services.mailer.sendInvitation(answer as Member, circuit, invitedBy);
+  });
 }
 
 /** What a command sets off outside the database, once it is committed. A repeat sets off nothing. */

@@ -1,9 +1,10 @@
 import { idField, maySee, type ChangesPage, type Entity, type Records, type Role } from '@racetrack/domain';
 import * as z from 'zod';
+import type { RecordRow } from '../db/record-storage';
 import type { Tables } from '../db/tables';
 import { actorIn } from '../lib/auth/admission';
 import { MOST_PER_PAGE, pageQuery, wholeNumberParam } from '../lib/paging';
-import { sendJsonText } from '../middleware/answer';
+import { sendList } from '../middleware/answer';
 import { memberRoute, type Route } from './route';
 
 /** PostgreSQL's `integer`. */
@@ -15,10 +16,14 @@ function isShown(records: Records, role: Role, entity: Entity, id: string): bool
   return maySee(records, role, entity, records.get(entity, id) ?? null);
 }
 
-/** Both routes send stored JSON as it is: parsing a first sync only to write it out again would triple its cost. */
-function withItems(items: string[], rest: object): string {
-  return `{"items":[${items.join(',')}],${JSON.stringify(rest).slice(1)}`;
+// Both routes send stored JSON as it is, with no parsing of it only to write it out again.
+function eventsJson(rows: readonly RecordRow[]): string {
+  return rows
+    .map(({ entity, id, json, seq }) => `{"entity":"${entity}","id":"${id}","change":${json},"seq":${seq}}`)
+    .join();
 }
+
+const entriesJson = (rows: readonly Tables['audit'][]): string => rows.map(({ json }) => json).join();
 
 export const historyRoutes: Route[] = [
   memberRoute({
@@ -42,15 +47,12 @@ export const historyRoutes: Route[] = [
       // The rows may be newer than memory, and what is hidden from a cursor stays hidden for good.
       const copy = await services.circuits.open(circuitId, { seq: cursor, epoch });
       const { role } = actorIn(copy, account);
-      const items = rows
-        .filter(({ entity, id }) => isShown(copy.records, role, entity, id))
-        .map(
-          ({ entity, id, json, seq }) => `{"entity":"${entity}","id":"${id}","change":${json},"seq":${seq}}`,
-        );
-      sendJsonText(
+      const shown = rows.filter(({ entity, id }) => isShown(copy.records, role, entity, id));
+      await sendList(
         res,
-        200,
-        withItems(items, { cursor, more, epoch, role } satisfies Omit<ChangesPage, 'items'>),
+        shown,
+        { cursor, more, epoch, role } satisfies Omit<ChangesPage, 'items'>,
+        eventsJson,
       );
     },
   }),
@@ -74,8 +76,7 @@ export const historyRoutes: Route[] = [
         before = rows[perRead - 1]?.seq;
       }
       const next = shown.length > limit ? String(shown[limit - 1]?.seq) : null;
-      const items = shown.slice(0, limit).map(({ json }) => json);
-      sendJsonText(res, 200, withItems(items, { next }));
+      await sendList(res, shown.slice(0, limit), { next }, entriesJson);
     },
   }),
 ];

@@ -31,7 +31,11 @@ function closeCodeFor(error: unknown): number {
 
 /** The socket at `/circuits/:id/live`. The token comes in the first message, since an address ends up in logs. */
 export class LiveEndpoint {
-  private readonly sockets = new WebSocketServer({ noServer: true, maxPayload: 1024 });
+  private readonly sockets = new WebSocketServer({
+    noServer: true,
+    maxPayload: 1024,
+    perMessageDeflate: false,
+  });
 
   constructor(
     server: Server,

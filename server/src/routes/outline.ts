@@ -1,7 +1,6 @@
 import { commands, LIMITS, requireRecord } from '@racetrack/domain';
 import { chooseOutline } from '@racetrack/domain/files';
 import { runs } from '../lib/circuits/operation';
-import { readShapes } from '../lib/files/read-outline';
 import { memberRoute, write, type Route } from './route';
 
 export const outlineRoute: Route = memberRoute({
@@ -11,6 +10,7 @@ export const outlineRoute: Route = memberRoute({
   audience: 'admin',
   file: LIMITS.tableFileBytes,
   async handle(call) {
+    const { readShapes } = await import('../lib/files/read-outline');
     const { lengthM } = requireRecord(call.records, 'circuit', call.circuitId);
     const outline = chooseOutline(readShapes(call.bytes), lengthM);
     return (await write(call, runs('circuit.update', commands['circuit.update'], { outline }))).answer;

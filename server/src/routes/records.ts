@@ -47,12 +47,10 @@ function readRoutes<E extends Entity>(collection: Collection<E>): Route[] {
       query: pageQuery.extend(filters),
       handle({ records, actor, query }) {
         const wanted = query as object as Partial<Record<string, unknown[]>>;
-        const shown = inOrder(records.all(entity)).filter(
-          (record) =>
-            maySee(records, actor.role, entity, record) &&
-            fields.every((field) => !wanted[field]?.length || wanted[field].includes(record[field])),
-        );
-        const { items, next } = pageOf(shown, keyOf, query);
+        const isWanted = (record: RecordOf[E]) =>
+          maySee(records, actor.role, entity, record) &&
+          fields.every((field) => !wanted[field]?.length || wanted[field].includes(record[field]));
+        const { items, next } = pageOf(inOrder(records.all(entity)), keyOf, query, isWanted);
         return { items: items.map((record) => view(records, record)), next };
       },
     }),

@@ -71,9 +71,18 @@ function candidates(register: AssetRegister, { sort = 'code', near, q = '' }: As
   return searchAssets(sortAssets(register, sort, near), q);
 }
 
-export function listAssets(register: AssetRegister, query: AssetQuery): Asset[] {
+/** A list's two halves, for a reader who may stop early: the assets in its order, and which of them it holds. */
+export function scanAssets(
+  register: AssetRegister,
+  query: AssetQuery,
+): { inOrder: readonly Asset[]; matches: (asset: Asset) => boolean } {
   const missesOf = missFinder(register, query);
-  return candidates(register, query).filter((asset) => missesOf(asset) === 0);
+  return { inOrder: candidates(register, query), matches: (asset) => missesOf(asset) === 0 };
+}
+
+export function listAssets(register: AssetRegister, query: AssetQuery): Asset[] {
+  const { inOrder, matches } = scanAssets(register, query);
+  return inOrder.filter(matches);
 }
 
 /** Lists today's register. */

@@ -2,7 +2,6 @@ import { Refusal } from '@racetrack/domain';
 import type { Table, TableShape } from '@racetrack/domain/files';
 import { readCsv } from './csv';
 import { decodeText, isZip } from './text';
-import { readXlsx } from './xlsx';
 
 /** How Office's older files begin, and newer ones that have a password. */
 const OFFICE_CONTAINER = 'd0cf11e0';
@@ -12,7 +11,7 @@ export async function readTable<Column extends string>(
   bytes: Buffer,
   shape: TableShape<Column>,
 ): Promise<Table<Column>> {
-  if (isZip(bytes)) return readXlsx(bytes, shape);
+  if (isZip(bytes)) return (await import('./xlsx')).readXlsx(bytes, shape);
   if (bytes.toString('hex', 0, 4) === OFFICE_CONTAINER) {
     throw new Refusal(
       'bad_file',

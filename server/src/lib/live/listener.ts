@@ -1,10 +1,10 @@
 import type { Duplex } from 'node:stream';
 import type { LiveMessage } from '@racetrack/domain';
 import type { WebSocket } from 'ws';
+import { framesOf } from './frames';
 
 /** A device this far behind is cut off, so that it cannot fill our memory. It reconnects and pulls. */
 const MOST_UNSENT_BYTES = 2 * 1024 * 1024;
-const AS_TEXT = { binary: false };
 
 /** One open socket. */
 export class Listener {
@@ -26,16 +26,14 @@ export class Listener {
   }
 
   send(message: LiveMessage): void {
-    this.sendFrames([Buffer.from(JSON.stringify(message))]);
+    this.sendFrames(framesOf([message]));
   }
 
-  sendFrames(frames: readonly Buffer[]): void {
+  /** With compression off, `ws` queues nothing of its own, so its pings and these frames keep their order. */
+  sendFrames(frames: Buffer): void {
     if (!this.isOpen) return;
     if (this.socket.bufferedAmount > MOST_UNSENT_BYTES) return this.socket.terminate();
-    // Corked, a command's events leave in one system call.
-    this.wire.cork();
-    for (const frame of frames) this.socket.send(frame, AS_TEXT);
-    this.wire.uncork();
+    this.wire.write(frames);
   }
 
   /** Ends a socket that did not answer the last beat: a phone that lost its signal sends no goodbye. */

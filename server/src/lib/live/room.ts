@@ -2,6 +2,7 @@ import { activeMember, LIVE_CLOSE_CODES, maySee, type LiveMessage, type Role } f
 import type { Head } from '../../db/record-storage';
 import type { Commit } from '../circuits/circuit-cache';
 import type { CircuitCopy } from '../circuits/circuit-copy';
+import { framesOf } from './frames';
 import type { Listener } from './listener';
 
 /** A command with more changes than this is announced once, and then pulled. */
@@ -40,17 +41,12 @@ export class Room {
     this.seq = copy.seq;
     this.epoch = copy.epoch;
 
-    const framesByRole: Partial<Record<Role, Buffer[]>> = {};
+    const framesByRole: Partial<Record<Role, Buffer>> = {};
     for (const [listener, { userId, role }] of this.members) {
       const member = activeMember(copy.records, userId);
       if (!member) listener.close(LIVE_CLOSE_CODES.noAccess);
       else if (restored || member.role !== role) listener.close(LIVE_CLOSE_CODES.refetch);
-      else
-        listener.sendFrames(
-          (framesByRole[role] ??= messagesFor(role, copy, commits).map((message) =>
-            Buffer.from(JSON.stringify(message)),
-          )),
-        );
+      else listener.sendFrames((framesByRole[role] ??= framesOf(messagesFor(role, copy, commits))));
     }
   }
 }

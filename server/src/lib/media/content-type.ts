@@ -1,5 +1,4 @@
 import { Refusal, type Media } from '@racetrack/domain';
-import { fileTypeFromFile } from 'file-type';
 
 /** For each kind, the types that content may show, none of which can hold a script. */
 const ACCEPTED = {
@@ -13,7 +12,7 @@ const ACCEPTED = {
 export async function checkedType(path: string, { kind, mime }: Media): Promise<string> {
   // An attachment is only ever served as a download, so it may hold anything.
   if (kind === 'file') return mime;
-  const shown = (await fileTypeFromFile(path))?.mime ?? '';
+  const shown = (await (await import('file-type')).fileTypeFromFile(path))?.mime ?? '';
   const { types, examples } = ACCEPTED[kind];
   if (!types.test(shown))
     throw new Refusal('bad_file', `That is not a ${kind} file that can be shown. Use ${examples}.`);
