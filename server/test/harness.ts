@@ -10,7 +10,7 @@ import { clientOf, signInAt } from './client';
 /** A PostgreSQL on which the suite may create and drop databases. Without it, the suite runs on SQLite. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-export async function askPostgres(statement: string, url = POSTGRES_URL) {
+async function askPostgres(statement: string, url = POSTGRES_URL) {
   const client = new pg.Client(url);
   await client.connect();
   try {

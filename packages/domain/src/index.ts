@@ -42,7 +42,7 @@ export * from './standing';
 export * from './text';
 export * from './typed-number';
 export * from './vocabulary';
-export { bulkChangeFields, type BulkAnswer, type BulkChange } from './commands/bulk';
+export { bulkChangeFields, type BulkChange } from './commands/bulk';
 export { REGISTER_COLUMNS, registerCsv } from './files/register-export';
 export { actionFields } from './commands/actions';
 export { assetFields } from './commands/assets';

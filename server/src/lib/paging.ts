@@ -16,7 +16,7 @@ export const pageQuery = z.object({
 /** An item's place in its list. It is unique, and compared part by part. */
 export type SortKey = (string | number)[];
 
-export function compareKeys(a: SortKey, b: SortKey): number {
+function compareKeys(a: SortKey, b: SortKey): number {
   for (const [index, part] of a.entries()) {
     const other = b[index] ?? part;
     if (part !== other) return part < other ? -1 : 1;

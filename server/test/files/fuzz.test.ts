@@ -82,13 +82,11 @@ const sheetCell = fc.oneof(
 test('register files', async () => {
   const circuit = await newCircuit();
   const table = registerRows.map((rows) => [[...REGISTER_COLUMNS], ...rows]);
-  const workbook = fc
-    .tuple(table, fc.nat(9), sheetCell)
-    .map(([rows, column, cell]) =>
-      workbookOf({
-        Assets: rows.map((row, n): SheetCell[] => (n === 1 ? (row as SheetCell[]).with(column, cell) : row)),
-      }),
-    );
+  const workbook = fc.tuple(table, fc.nat(9), sheetCell).map(([rows, column, cell]) =>
+    workbookOf({
+      Assets: rows.map((row, n): SheetCell[] => (n === 1 ? (row as SheetCell[]).with(column, cell) : row)),
+    }),
+  );
   const sound = workbookOf({
     Assets: [
       ['code', 'type', 'sector'],

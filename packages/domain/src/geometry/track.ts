@@ -31,7 +31,7 @@ export interface Track {
 }
 
 /** How far from the outline an asset stands when only its metres and side are known. */
-export const TRACKSIDE_OFFSET_M = 12;
+const TRACKSIDE_OFFSET_M = 12;
 /** A second stretch is near when it is at most this much further off than the nearest. */
 const NEAR_STRETCH_M = 40;
 /** Sector limits are typed by people, so a stretch this far outside a sector still counts as its own. */
