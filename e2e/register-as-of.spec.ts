@@ -59,7 +59,10 @@ test('a past day redraws counts, list and map from the history, and changes noth
   await expect(monitorTile).toHaveAttribute('aria-label', monitoredToday!);
   await expect(banner).toBeHidden();
 
-  await page.goto(`/circuit/${id}?asOf=2001-01-01`);
+  await tap(page, 'List options');
+  await tap(page, 'Look at a past day');
+  await page.getByLabel('Condition as of').fill('2001-01-01');
+  await tap(page, 'Done');
   await expect(page.getByText('No assets on that day')).toBeVisible();
   await tap(page, 'Back to today');
   await expect(monitorTile).toHaveAttribute('aria-label', monitoredToday!);

@@ -2,10 +2,11 @@ import { counted, mayManage, registerCsv, type Asset, type CalendarDay } from '@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
+import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import Rows from 'lucide-react-native/icons/rows-3';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import { GlyphButton, OverflowMenu } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useRecordsView } from '@/hooks/use-records';
@@ -17,6 +18,7 @@ interface ListOptionsProps {
   pastDay: CalendarDay | null;
   room: MapRoom;
   onSelect: () => void;
+  onChooseDay: () => void;
 }
 
 export function MapToggle({ room: { sideBySide, cramped, share, choose } }: { room: MapRoom }) {
@@ -25,14 +27,14 @@ export function MapToggle({ room: { sideBySide, cramped, share, choose } }: { ro
   const isMapLarge = share === 'map';
   return (
     <GlyphButton
-      icon={Rows}
+      icon={LayoutList}
       label={isMapLarge ? 'Show list' : 'Hide map'}
       onPress={() => choose(isMapLarge ? 'both' : 'list')}
     />
   );
 }
 
-export function ListOptions({ assets, pastDay, room, onSelect }: ListOptionsProps) {
+export function ListOptions({ assets, pastDay, room, onSelect, onChooseDay }: ListOptionsProps) {
   const { circuit, actor, paths } = useCircuit();
   const records = useRecordsView();
   const isAdmin = mayManage(actor);
@@ -43,6 +45,7 @@ export function ListOptions({ assets, pastDay, room, onSelect }: ListOptionsProp
       label="List options"
       items={[
         isAdmin && hasRows && !pastDay && { label: 'Select assets', icon: ListChecks, onPress: onSelect },
+        { label: 'Look at a past day', icon: History, onPress: onChooseDay },
         !room.sideBySide &&
           !room.cramped &&
           room.share !== 'map' && { label: 'Larger map', icon: Maximize, onPress: () => room.choose('map') },

@@ -1,6 +1,6 @@
 import { dayField, type CalendarDay } from '@racetrack/domain';
 import { useState } from 'react';
-import { CalendarBox, FieldFrame } from '@/components/ui';
+import { AppButton, CalendarBox, FieldFrame, Sheet } from '@/components/ui';
 
 const LABEL = 'Condition as of';
 
@@ -32,5 +32,18 @@ export function PastDayField({ day, today, onChange }: PastDayFieldProps) {
         invalid={Boolean(error)}
       />
     </FieldFrame>
+  );
+}
+
+/** The field by itself, for those who would not look for it at the foot of the filters. */
+export function PastDaySheet({ onClose, ...field }: PastDayFieldProps & { onClose: () => void }) {
+  return (
+    <Sheet
+      title="Look at a past day"
+      onClose={onClose}
+      footer={<AppButton grow label="Done" onPress={onClose} />}
+    >
+      <PastDayField {...field} />
+    </Sheet>
   );
 }

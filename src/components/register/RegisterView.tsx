@@ -31,6 +31,7 @@ import { ListTally } from './ListTally';
 import { MapAndList } from './MapAndList';
 import { NothingListed } from './NothingListed';
 import { PastDayBanner } from './PastDayBanner';
+import { PastDaySheet } from './PastDayField';
 import { SortButton } from './SortButton';
 import { useMapRoom } from './use-map-room';
 
@@ -52,7 +53,8 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
   const { circuit, actor, paths } = useCircuit();
   const sectors = useRecords('sector');
   const room = useMapRoom();
-  const [filtering, setFiltering] = useState(false);
+  const [sheet, setSheet] = useState<'filter' | 'day' | null>(null);
+  const closeSheet = (): void => setSheet(null);
   const mayChange = mayManage(actor) && !pastDay;
   const selection = useSelection(mayChange);
   const whereabouts = useWhereabouts(filter.sort === 'nearest');
@@ -102,7 +104,7 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
             icon={ListFilter}
             label="Filter"
             count={phrases.length}
-            onPress={() => setFiltering(true)}
+            onPress={() => setSheet('filter')}
           />
           {mayChange && (
             <GlyphButton
@@ -134,6 +136,7 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
             assets={assets}
             pastDay={pastDay}
             room={room}
+            onChooseDay={() => setSheet('day')}
             onSelect={() => {
               selection.replace(new Set());
               if (room.share === 'map') room.choose('both');
@@ -175,8 +178,16 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
         list={list}
         foot={mayChange && <BulkBar selection={selection} register={register} />}
       />
-      {filtering && (
-        <FilterSheet {...props} query={query} listed={assets.length} onClose={() => setFiltering(false)} />
+      {sheet === 'day' && (
+        <PastDaySheet
+          day={pastDay}
+          today={today}
+          onChange={(asOf) => onFilter({ asOf })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'filter' && (
+        <FilterSheet {...props} query={query} listed={assets.length} onClose={closeSheet} />
       )}
     </PageBody>
   );
