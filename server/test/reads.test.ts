@@ -214,10 +214,14 @@ test('a draft walk is hidden from a Viewer in lists, changes, audit and socket a
   ]);
 
   await inspector.post(`${path}/walks/${walk.id}/publish`);
-  expect(entities(await viewer.list(`${path}/changes?after=${hidden.cursor}`))).toEqual(['walk', 'routeLeg']);
-  expect(entities(await live.drain())).toEqual(['walk', 'routeLeg']);
+  expect(entities(await viewer.list(`${path}/changes?after=${hidden.cursor}`))).toEqual([
+    'walk',
+    'routeLeg',
+    'sectorCheck',
+  ]);
+  expect(entities(await live.drain())).toEqual(['walk', 'routeLeg', 'sectorCheck']);
   expect(await viewer.list(`${path}/walks`)).toMatchObject([{ status: 'published', route: points }]);
-  expect(await audited()).toEqual(['walk', 'finding', 'routeLeg', 'walk']);
+  expect(await audited()).toEqual(['sectorCheck', 'walk', 'finding', 'routeLeg', 'walk']);
 });
 
 test('the audit log pages past a long run of hidden entries', async () => {
