@@ -4,6 +4,9 @@ import { act, fireEvent, waitFor } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { press, screen, setUpCircuit, type } from './render-app';
 
+/** Inside the oval's southern corner, two of its segments are equally near. */
+const INSIDE_THE_TIP = /^T2 · driver's right · (1,999|2,001) m$/;
+
 /** At this size the oval's 1,560 m fill 312 px, so a pixel is 5 m. */
 async function layOutMap() {
   const layout = { x: 0, y: 0, width: 380, height: 300 };
@@ -25,7 +28,7 @@ test('a tap and a drag place a new asset, in the suggested sector', async () => 
   await circuit.openAs('admin', circuit.paths.newAsset);
   await layOutMap();
   await gesture('tap', [{ x: 190, y: 222 }]);
-  expect(place()).toHaveTextContent("T2 · driver's right · 2,000 m");
+  expect(place()).toHaveTextContent(INSIDE_THE_TIP);
   await gesture(
     'pan',
     [190, 190, 190].map((x, step) => ({ x, y: 222 + 4 * step })),
@@ -52,7 +55,7 @@ test('a fix that arrives after the user has tapped does not move the pin', async
   await press('Use my location');
   await gesture('tap', [{ x: 190, y: 222 }]);
   await sendFix(circuit.track.positionAt(412, 'right'));
-  expect(place()).toHaveTextContent("T2 · driver's right · 2,000 m");
+  expect(place()).toHaveTextContent(INSIDE_THE_TIP);
 
   await press('Use my location');
   await sendFix(circuit.track.positionAt(412, 'right'));

@@ -1,8 +1,8 @@
-import type { Asset, Places } from '@racetrack/domain';
+import { CONDITION_LABELS, type Asset, type Places } from '@racetrack/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { ConditionPill } from '@/components/condition/ConditionPill';
+import { ConditionMark } from '@/components/condition/ConditionMark';
 import { AppText, Glyph, GlyphButton, Tappable } from '@/components/ui';
 import { summariseAsset } from './PinChooser';
 
@@ -22,13 +22,16 @@ export function PinPreview({ asset, places, onOpen, onClose }: PinPreviewProps) 
       className="absolute inset-x-2 bottom-0.5 flex-row items-center rounded-card border border-edge bg-card"
     >
       <GlyphButton icon={X} label="Close preview" onPress={onClose} />
-      <Tappable onPress={onOpen} className="flex-1 flex-row items-center gap-1 py-0.5 pr-2">
+      <Tappable onPress={onOpen} className="flex-1 flex-row items-center gap-1 py-1 pr-2">
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <AppText variant="strong" numberOfLines={1} className="shrink">
               {asset.code}
             </AppText>
-            <ConditionPill condition={asset.condition} />
+            <ConditionMark condition={asset.condition} size={13} />
+            <AppText variant="tag" tone={asset.condition} className="-ml-1">
+              {CONDITION_LABELS[asset.condition]}
+            </AppText>
           </View>
           <AppText variant="caption" tone="soft" numberOfLines={2}>
             {summariseAsset(asset, places)}

@@ -4,8 +4,8 @@ import { fitPoints, panBy, type MapSize, type Viewport } from './viewport';
 
 /** How much ground shows around a lone pin, or around the circuit's centre. */
 const LEAST_SPAN_M = 300;
-/** The buttons' discs are smaller than their targets. */
-const BUTTONS_PX = 40;
+/** A row of buttons needs less than a target's height, since their discs are smaller. */
+const BUTTON_ROW_PX = 40;
 
 /** A rectangle of the plane, by its middle and half its sides in metres. */
 export interface Area extends PlanePoint {
@@ -35,8 +35,8 @@ function fitBeside(extent: readonly PlanePoint[], size: MapSize, rightPx: number
 /** The whole circuit, as large as it can be with no button over any of it, where one could hide a failed asset. */
 export function findHome(extent: readonly PlanePoint[], size: MapSize, hasButtons: boolean): Home {
   if (!hasButtons || extent.length === 1) return fitBeside(extent, size, 0, 0);
-  const above = fitBeside(extent, size, 0, BUTTONS_PX);
+  const above = fitBeside(extent, size, 0, BUTTON_ROW_PX);
   if (size.height < 4 * SIZES.target) return above;
-  const beside = fitBeside(extent, size, BUTTONS_PX, 0);
+  const beside = fitBeside(extent, size, SIZES.target, 0);
   return beside.view.pxPerM > above.view.pxPerM ? beside : above;
 }

@@ -48,7 +48,7 @@ export function placeLabels(
   // No label is cut by the edge of the whole view, or lies under its buttons.
   const isInSight = (box: LabelBox): boolean =>
     pxPerM < 0.95 * home.view.pxPerM ||
-    (Math.abs(box.x - home.clear.x) + box.halfWidthM <= home.clear.halfWidthM &&
+    (Math.abs(box.x - home.clear.x) + box.halfWidthM + halfHeightM / 2 <= home.clear.halfWidthM &&
       Math.abs(box.y - home.clear.y) + halfHeightM <= home.clear.halfHeightM);
   const roomAround = (box: LabelBox): number =>
     Math.min(

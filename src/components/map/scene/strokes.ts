@@ -115,7 +115,7 @@ export function drawStrokes(
       lines: stretch ? [traceStretch(ground, stretch)] : [],
       colour: 'link',
       width: { leastPx: 20, metres: 20 },
-      opacity: 0.35,
+      opacity: 0.5,
     },
     { id: 'outline', lines: [ground.ring], colour: 'edge', width: TRACK, opacity: 0.75 },
     { id: 'tarmac', lines: [ground.ring], colour: 'raised', width: TARMAC },
