@@ -3,7 +3,7 @@ import { CONDITION_RANK, type Condition } from './vocabulary';
 
 /** How condition entries add up to an asset's condition. */
 
-type Observation = Pick<ConditionEntry, 'id' | 'to' | 'cause' | 'observedAt'>;
+type Observation = Pick<ConditionEntry, 'id' | 'to' | 'found' | 'cause' | 'observedAt'>;
 
 export function isWorse(condition: Condition, than: Condition): boolean {
   return CONDITION_RANK[condition] > CONDITION_RANK[than];
@@ -44,7 +44,7 @@ export function standingAfter(standing: Standing, entry: Observation): Standing 
   if (entry.to === null || isSuperseded(standing, entry)) {
     return { condition, conditionSince, conditionObservedAt, conditionEntryId, lastCheckedAt };
   }
-  const next = entry.cause === 'finding' ? worseOf(condition, entry.to) : entry.to;
+  const next = entry.cause === 'finding' ? worseOf(condition, entry.found ?? entry.to) : entry.to;
   return {
     condition: next,
     conditionSince: next === condition ? conditionSince : entry.observedAt,
@@ -65,8 +65,9 @@ export function standingsOver(entries: readonly ConditionEntry[], mistakeId?: st
   for (const entry of inRecordedOrder(entries)) {
     if (entry.corrects || mistakes.has(entry.id)) continue;
     const last = standings.at(-1);
-    // An entry that did not apply when it arrived stays so, and counts only as a check.
-    const observation = entry.superseded ? { ...entry, to: null } : entry;
+    // A superseded entry never improves, and is then only a check. Damage that a mistake held back does count.
+    const yields = entry.superseded && last && entry.to && isWorse(last.condition, entry.to);
+    const observation = yields ? { ...entry, to: null } : entry;
     standings.push(last ? standingAfter(last, observation) : firstStanding(observation));
   }
   return standings;

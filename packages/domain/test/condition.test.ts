@@ -79,6 +79,15 @@ describe('writes that arrive late', () => {
     expect(asset().condition).toBe('good');
   });
 
+  test("a device's own late worsening does not let its late improvement past a colleague's failure", () => {
+    const { admin, inspector, assetId, asset } = testCircuit();
+    admin('condition.set', { assetId, condition: 'failed' });
+    const own = inspector('condition.set', { assetId, condition: 'failed' }, { minutesAgo: 180 });
+    const repaired = { assetId, condition: 'good', seenEntryId: own.id };
+    expect(inspector('condition.set', repaired, { minutesAgo: 120 }).superseded).toBe(true);
+    expect(asset().condition).toBe('failed');
+  });
+
   test("a device's clock is trusted only for how long ago it was", () => {
     const now = '2027-03-01T12:00:00.000Z';
     expect(correctForClock(now, '2001-01-01T08:00:00.000Z', '2001-01-01T10:00:00.000Z')).toBe(
@@ -115,6 +124,32 @@ describe('corrections', () => {
     expect(asset().condition).toBe('failed');
   });
 
+  test('damage that a mistake held back counts once the mistake is undone', () => {
+    const { admin, inspector, assetId, asset } = testCircuit();
+    const mistake = admin('condition.set', { assetId, condition: 'failed' });
+    const late = inspector('condition.set', { assetId, condition: 'poor' }, { minutesAgo: 60 });
+    expect(late.superseded).toBe(true);
+    admin('condition.correct', { entryIds: [mistake.id] });
+    expect(asset()).toMatchObject({ condition: 'poor', conditionSince: late.observedAt });
+  });
+
+  test('an improvement that a mistake held back stays unapplied', () => {
+    const { admin, inspector, assetId, asset } = testCircuit();
+    admin('condition.set', { assetId, condition: 'poor' }, { minutesAgo: 300 });
+    const mistake = admin('condition.set', { assetId, condition: 'failed' });
+    inspector('condition.set', { assetId, condition: 'good' }, { minutesAgo: 60 });
+    admin('condition.correct', { entryIds: [mistake.id] });
+    expect(asset().condition).toBe('poor');
+  });
+
+  test('a high finding does not keep a mistaken failure alive', () => {
+    const { admin, assetId, asset, report } = testCircuit();
+    const mistake = admin('condition.set', { assetId, condition: 'failed' });
+    report('high');
+    admin('condition.correct', { entryIds: [mistake.id] });
+    expect(asset().condition).toBe('poor');
+  });
+
   test('a bulk change is undone by correcting its entries', () => {
     const { admin, assetId, addAsset, records } = testCircuit();
     const assetIds = [assetId, addAsset('TW-2').id];
@@ -127,6 +162,19 @@ describe('corrections', () => {
     expect(assetIds.map((id) => records.get('asset', id).condition)).toEqual(['failed', 'good']);
   });
 });
+
+/** The rule again, in its plainest form: an improvement counts only if it came after all that counted before it. */
+function observationsInForce(entries) {
+  const inForce = [];
+  let rank = 0;
+  for (const entry of entries.filter(({ to, revision, corrects }) => to && revision > 1 && !corrects)) {
+    const isLate = entry.superseded || inForce.some(({ observedAt }) => observedAt > entry.observedAt);
+    if (CONDITION_RANK[entry.to] < rank && isLate) continue;
+    inForce.push(entry);
+    rank = Math.max(entry.cause === 'finding' ? rank : 0, CONDITION_RANK[entry.found ?? entry.to]);
+  }
+  return inForce;
+}
 
 test('for any order of arrival, the condition agrees with the entries, and no finding or check improves it', () => {
   const minutesAgo = fc.integer({ min: 0, max: 90 });
@@ -142,10 +190,7 @@ test('for any order of arrival, the condition agrees with the entries, and no fi
       const before = CONDITION_RANK[asset().condition];
       const correctable = entries().filter((entry) => !correctionBar(entry, entries()));
       const corrected = new Set(entries().map(({ corrects }) => corrects));
-      const standing = entries().filter(
-        (entry) =>
-          entry.to && entry.revision > 1 && !entry.superseded && !entry.corrects && !corrected.has(entry.id),
-      );
+      const standing = observationsInForce(entries().filter(({ id }) => !corrected.has(id)));
       if (kind === 'set') {
         const entry = inspector('condition.set', { assetId, condition }, { minutesAgo });
         const laterStands = standing.some(({ observedAt }) => observedAt > entry.observedAt);

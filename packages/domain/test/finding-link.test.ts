@@ -84,6 +84,14 @@ describe('findings', () => {
     expect(records.count('action')).toBe(1);
   });
 
+  test('an action made by hand needs evidence once its finding is raised to a serious one', () => {
+    const { report, inspector, records } = testCircuit();
+    const findingId = report('medium').id;
+    inspector('action.create', { title: 'Look at the belt', findingId });
+    inspector('finding.update', { findingId, severity: 'critical' });
+    expect(records.all('action')).toMatchObject([{ priority: 'urgent', evidenceRequired: true }]);
+  });
+
   test('naming the asset afterwards applies the rule to it', () => {
     const { report, inspector, assetId, records, asset } = testCircuit();
     inspector('finding.update', { findingId: report('high', { assetId: null }).id, assetId });

@@ -12,7 +12,7 @@ import type { Work } from './work';
 
 /** The only ways in which an asset changes. Each leaves its trace in the asset's history. */
 
-type EntryFields = Pick<ConditionEntry, 'to' | 'cause' | 'findingId' | 'actionId' | 'corrects'> & {
+type EntryFields = Pick<ConditionEntry, 'to' | 'found' | 'cause' | 'findingId' | 'actionId' | 'corrects'> & {
   note?: string;
 };
 
@@ -125,8 +125,12 @@ export function observeCondition(
   seenEntryId?: string,
 ): ConditionEntry {
   const entry = newEntry(work, asset.id, asset.revision + 1, asset.condition, fields);
-  if (seenEntryId === asset.conditionEntryId)
-    entry.observedAt = laterOf(asset.conditionObservedAt, entry.observedAt);
+  if (seenEntryId === asset.conditionEntryId) {
+    // After that entry only: it may be a late one of their own, which hides a later observation that they never saw.
+    // A device may not have read its history yet.
+    const seenAt = work.records.get('conditionEntry', seenEntryId)?.observedAt ?? asset.conditionObservedAt;
+    entry.observedAt = laterOf(seenAt, entry.observedAt);
+  }
   if (isSuperseded(asset, entry))
     Object.assign(entry, { superseded: true, laterObservedAt: asset.conditionObservedAt });
   revise(work, asset, standingAfter(asset, entry));

@@ -34,6 +34,7 @@ function ensureAction(work: Work, finding: Finding): Action {
   const current = work.records.related('actionsOfFinding', finding.id).find(takesEvidence);
   if (!current) return addAction(work, { ...wanted, findingId: finding.id });
   return work.update('action', current, {
+    evidenceRequired: wanted.evidenceRequired,
     priority: current.priority === 'urgent' ? 'urgent' : wanted.priority,
     dueOn: current.dueOn && wanted.dueOn && current.dueOn < wanted.dueOn ? current.dueOn : wanted.dueOn,
   });
@@ -45,7 +46,13 @@ function worsenAsset(work: Work, finding: Finding, action: Action | undefined): 
   if (!escalation || !finding.assetId) return;
   const asset = work.require('asset', finding.assetId);
   const to = worseOf(asset.condition, escalation.condition);
-  observeCondition(work, asset, { to, cause: 'finding', findingId: finding.id, actionId: action?.id });
+  observeCondition(work, asset, {
+    to,
+    found: to === escalation.condition ? undefined : escalation.condition,
+    cause: 'finding',
+    findingId: finding.id,
+    actionId: action?.id,
+  });
 }
 
 function escalate(work: Work, finding: Finding): void {

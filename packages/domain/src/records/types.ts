@@ -129,6 +129,8 @@ export interface ConditionEntry extends AssetEvent {
   /** On a superseded entry, when the observation that stood was made. */
   laterObservedAt?: Timestamp;
   findingId?: string;
+  /** What the finding alone called for, where the asset was worse already. */
+  found?: Condition;
   actionId?: string;
   /** The mistaken entry that this one undoes. */
   corrects?: string;

@@ -90,6 +90,9 @@ export const conditionEntry = describe<domain.ConditionEntry>('ConditionEntry', 
   superseded: z.boolean().describe('An improvement that a later observation overruled'),
   laterObservedAt: moment.optional(),
   findingId: uuid.optional(),
+  found: condition
+    .optional()
+    .describe('What the finding alone called for, where the asset was worse already'),
   actionId: uuid.optional(),
   corrects: uuid.optional(),
 });
