@@ -49,3 +49,13 @@ test('an edit changes only what was touched, and closing locks the report', asyn
     .toEqual({ ...logged, session: 'Race 2', status: 'closed' });
   await expectAccessible(page);
 });
+
+test('a failed save scrolls back to the first field to mend', async ({ circuit, openAs }) => {
+  const page = await openAs(circuit.admin, circuit.paths.newIncident, {
+    viewport: { width: 360, height: 600 },
+  });
+  await button(page, /^Damaged assets/).scrollIntoViewIfNeeded();
+  await expect(shown(page, 'Tap the map to place the pin')).not.toBeInViewport();
+  await button(page, 'Save incident').click();
+  await expect(shown(page, 'Tap the map where it happened.')).toBeInViewport();
+});

@@ -19,6 +19,7 @@ test('a walk made wholly offline publishes by itself when the signal returns', a
 
   await button(page, /^T2/).click();
   await page.getByRole('radiogroup', { name: 'Kerbs' }).getByRole('radio', { name: 'Fail' }).click();
+  await expect(page.getByRole('heading', { name: 'T2' })).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
   await button(page, 'Add finding: Kerbs').click();
   await page.getByRole('radio', { name: 'Medium' }).click();

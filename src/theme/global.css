@@ -16,7 +16,7 @@ html {
 }
 
 /* A browser scrolls even a hidden overflow to reach a control, which would push a sliding sheet off the screen. */
-[role='dialog'] [style*='overflow-y: hidden'] {
+[role='dialog'] [style*='overflow: hidden'] {
   overflow: clip !important;
 }
 

@@ -72,6 +72,7 @@ export function Sheet({ title, subtitle, onClose, children, aside, footer, dirty
             style={{
               marginHorizontal: Math.max(0, (screen.width - MAX_WIDTH) / 2),
               backgroundColor: palette.surface,
+              boxShadow: `0 0 0 1px ${palette.line}`,
               borderTopLeftRadius: CORNERS.sheet,
               borderTopRightRadius: CORNERS.sheet,
             }}

@@ -43,7 +43,7 @@ export function ToastBar() {
     >
       <View
         role={toast.failed ? 'alert' : 'status'}
-        className="min-h-control w-full max-w-md flex-row items-center gap-3 rounded-card border border-edge bg-raised pl-4 pr-2"
+        className="min-h-control w-full max-w-md flex-row items-center gap-3 rounded-card border-2 border-link bg-card pl-4 pr-2"
       >
         <Glyph icon={toast.failed ? TriangleAlert : CircleCheck} tone={toast.failed ? 'failed' : 'good'} />
         <AppText className="flex-1 py-3">{toast.message}</AppText>
