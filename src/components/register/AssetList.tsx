@@ -38,7 +38,7 @@ export function AssetList(props: AssetListProps) {
   const list = useRef<LongListHandle>(null);
   const scrolledTo = useRef(0);
   useEffect(() => {
-    if (scrolledTo.current > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrolledTo.current > 0) list.current?.scrollToTop();
   }, [question]);
 
   function lastCheckOf({ lastCheckedAt: at }: Asset): string {

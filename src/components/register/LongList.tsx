@@ -1,25 +1,25 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import type { FlatListProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 
 /** A list that keeps its place would hide an asset that has just failed above its first row. */
 const FOLLOW_THE_DATA = { disabled: true };
 
 export interface LongListHandle {
-  scrollToOffset(to: { offset: number; animated: boolean }): void;
+  scrollToTop(): void;
 }
 
-type SharedProps = 'ListHeaderComponent' | 'ListEmptyComponent' | 'onScroll' | 'contentContainerStyle';
-
-export interface LongListProps<Item> extends Pick<FlatListProps<Item>, SharedProps> {
+export interface LongListProps<Item> extends Pick<ScrollViewProps, 'onScroll' | 'contentContainerStyle'> {
   ref: Ref<LongListHandle>;
   data: readonly Item[];
   renderItem: (row: { item: Item }) => ReactElement;
+  ListHeaderComponent?: ReactElement | null;
+  ListEmptyComponent: ReactElement;
 }
 
 export function LongList<Item extends { id: string }>({ ref, ...props }: LongListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => ({ scrollToOffset: (to) => list.current?.scrollToOffset(to) }), []);
+  useImperativeHandle(ref, () => ({ scrollToTop: () => list.current?.scrollToTop() }), []);
   return (
     <FlashList
       {...props}
