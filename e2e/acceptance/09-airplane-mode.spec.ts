@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { expect, standAt, test } from '../support/fixtures';
 import { expectDrawn, uploadsOfFinding } from '../support/media';
+import { loseSignal, regainSignal } from '../support/offline';
 import { button, shown, takePhoto } from '../support/screen';
 
 test('Check 9: Airplane mode', async ({ circuit, openAs, server }) => {
@@ -8,8 +9,7 @@ test('Check 9: Airplane mode', async ({ circuit, openAs, server }) => {
   const page = await openAs(await circuit.addMember('inspector'), circuit.paths.asset(asset.id));
   await standAt(page, circuit.track.positionAt(400, 'right'));
   await expect(button(page, 'Report finding')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await page.reload();
 
   await button(page, 'Report finding').click();
@@ -33,7 +33,7 @@ test('Check 9: Airplane mode', async ({ circuit, openAs, server }) => {
   await expectPending();
   expect((await circuit.admin.send('GET', `${circuit.route}/findings`)).items).toEqual([]);
 
-  await page.context().setOffline(false);
+  await regainSignal(page);
   const [photo] = await uploadsOfFinding(server, circuit, 1);
   expect((await sharp(photo!.bytes).stats()).entropy).toBeGreaterThan(0);
   await expect(shown(page, 'Pending')).toHaveCount(0);
