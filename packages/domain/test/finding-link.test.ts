@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { assetTimeline, editSentences, movesFor, unresolvedFindings } from '../src';
+import { assetTimeline, editSentences, movesFor, repairSettlesAsset, unresolvedFindings } from '../src';
 import { refusalOf, SPOT, testCircuit } from './test-circuit';
 
 function assigned(severity = 'critical') {
@@ -192,6 +192,42 @@ describe('actions', () => {
     );
     move(admin, actionId, 'declined', { reason: 'Being removed' });
     expect(admin('asset.archive', { assetId }).archivedAt).not.toBeNull();
+  });
+});
+
+describe('"good" is suggested on verifying', () => {
+  function completed(meanwhile = (_circuit) => {}) {
+    const circuit = inProgress();
+    const { assignee, actionId, photo, move, records } = circuit;
+    meanwhile(circuit);
+    assignee('action.update', { actionId, evidenceMediaIds: [photo(assignee)] });
+    move(assignee, actionId, 'completed');
+    return { ...circuit, settles: () => repairSettlesAsset(records, records.get('action', actionId)) };
+  }
+
+  test('where the repair is all that was wrong', () => {
+    expect(completed(({ report }) => report('low')).settles()).toBe(true);
+  });
+
+  test('not while another action is open', () => {
+    const { settles } = completed(({ admin, assetId }) =>
+      admin('action.create', { title: 'Paint', assetId }),
+    );
+    expect(settles()).toBe(false);
+  });
+
+  test('not past a critical finding whose action was declined', () => {
+    const { settles } = completed(({ admin, report, records, move }) => {
+      const [action] = records.related('actionsOfFinding', report('critical').id);
+      move(admin, action.id, 'declined', { reason: 'Not our asset' });
+    });
+    expect(settles()).toBe(false);
+  });
+
+  test('not where the asset was found failed after the repair', () => {
+    const { settles, inspector, assetId } = completed();
+    inspector('condition.set', { assetId, condition: 'failed' });
+    expect(settles()).toBe(false);
   });
 });
 

@@ -5,6 +5,7 @@ import {
   counted,
   longTextField,
   openActionsOn,
+  repairSettlesAsset,
   type Action,
 } from '@racetrack/domain';
 import { useForm } from 'react-hook-form';
@@ -22,10 +23,9 @@ export function VerifySheet({ action, onClose }: { action: Action; onClose: () =
   const submit = useSubmit();
   const asset = records.get('asset', action.assetId ?? '');
   const others = asset ? openActionsOn(records, asset.id).filter(({ id }) => id !== action.id) : [];
-  // One finished repair does not make an asset good while other work on it is open.
   const form = useForm<z.input<typeof verifyForm>>({
     resolver: zodResolver(verifyForm),
-    defaultValues: { condition: others.length > 0 ? undefined : asset && 'good', reason: '' },
+    defaultValues: { condition: repairSettlesAsset(records, action) ? 'good' : undefined, reason: '' },
   });
 
   return (

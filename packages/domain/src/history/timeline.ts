@@ -1,4 +1,6 @@
+import { ESCALATIONS } from '../escalation';
 import { isOpenAction } from '../permissions';
+import { openActionsOn } from '../queries/actions';
 import type { Records } from '../records/store';
 import type {
   Action,
@@ -119,4 +121,21 @@ export function unresolvedFindings(records: Records, assetId: string): Finding[]
       );
     })
     .sort((a, b) => compareText(b.observedAt, a.observedAt));
+}
+
+/**
+ * Whether a completed repair is all that is known to be wrong with its asset, so that "good" may be suggested. Other
+ * open work, a serious finding whose action was declined, or a look at it since the repair each say that it may not be.
+ */
+export function repairSettlesAsset(records: Records, { id, assetId, findingId, history }: Action): boolean {
+  const asset = records.get('asset', assetId ?? '');
+  if (!asset) return false;
+  const completedAt = history.at(-1)?.at ?? '';
+  return (
+    (asset.condition === 'good' || (asset.conditionObservedAt ?? '') <= completedAt) &&
+    openActionsOn(records, asset.id).every((action) => action.id === id) &&
+    unresolvedFindings(records, asset.id).every(
+      (finding) => finding.id === findingId || !ESCALATIONS[finding.severity],
+    )
+  );
 }
