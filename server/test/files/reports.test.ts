@@ -91,6 +91,15 @@ test('a draft walk is left out, and its findings are in', async () => {
   expect((await report.rowsOf('audit-trail')).join()).not.toContain('walk.start');
 });
 
+test('a finding that was lowered says what it was', async () => {
+  const circuit = await newCircuit();
+  const { id } = await circuit.admin.post(`${circuit.path}/findings`, { ...PLACE, severity: 'critical' });
+  await circuit.admin.patch(`${circuit.path}/findings/${id}`, { severity: 'low' });
+  expect(await (await reportOn(circuit)).rowsOf('findings')).toEqual([
+    expect.stringContaining('Low (lowered from Critical)'),
+  ]);
+});
+
 test("a range is in the circuit's days", async () => {
   const circuit = await newCircuit({ timeZone: 'Pacific/Auckland' });
   const [{ id: sectorId }] = await circuit.admin.list(`${circuit.path}/sectors`);

@@ -79,7 +79,9 @@ export function findingSection(scope: ReportScope): ReportSection {
       {
         Observed: ({ observedAt }) => scope.moment(observedAt),
         [`${CSV_ONLY}Recorded`]: ({ createdAt }) => scope.moment(createdAt),
-        Severity: ({ severity }) => SEVERITY_LABELS[severity],
+        Severity: ({ severity, peakSeverity }) =>
+          SEVERITY_LABELS[severity] +
+          (severity === peakSeverity ? '' : ` (lowered from ${SEVERITY_LABELS[peakSeverity]})`),
         Asset: ({ assetId }) => scope.code(assetId),
         Item: ({ itemCode }) => inspectionItem(itemCode)?.topic,
         By: ({ createdBy }) => scope.person(createdBy),
