@@ -1,6 +1,6 @@
 import { useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { changedValues, FormDraft } from '@/services/form-draft';
+import { changedValues, draftValues, FormDraft } from '@/services/form-draft';
 import { CircuitContext } from './use-circuit';
 import { useEngine } from './use-engine';
 
@@ -11,13 +11,17 @@ export interface DraftControls {
   clear(): void;
 }
 
+const NONE: readonly never[] = [];
+
 /**
  * Keeps what the user has changed in a form over a restart. Fields that they left alone are not kept, so an old
  * draft cannot undo a colleague's edit. `key` names the form within the user's circuit. Values must be JSON.
+ * `circumstances` are as for `draftValues`, and must be a constant.
  */
 export function useFormDraft<Values extends FieldValues, Context, Output>(
   key: string,
   form: UseFormReturn<Values, Context, Output>,
+  circumstances: readonly (keyof Values & string)[] = NONE,
 ): DraftControls {
   const { storage, userId } = useEngine();
   const circuitId = useContext(CircuitContext)?.circuit.id ?? 'none';
@@ -30,21 +34,21 @@ export function useFormDraft<Values extends FieldValues, Context, Output>(
 
   useEffect(() => {
     let isMounted = true;
-    const changed = () => changedValues(control._defaultValues, getValues());
+    const toKeep = () => draftValues(control._defaultValues, getValues(), circumstances);
     draft.read((kept) => {
       if (!isMounted) return;
-      const typedSince = changed();
+      const typedSince = changedValues(control._defaultValues, getValues());
       const fields = Object.entries(kept).filter(([field]) => !(field in typedSince));
       for (const [field, value] of fields)
         setValue(field as Path<Values>, value as never, { shouldDirty: true });
       setRestored(fields.length > 0);
     });
-    const unsubscribe = subscribe({ formState: { values: true }, callback: () => draft.keep(changed) });
+    const unsubscribe = subscribe({ formState: { values: true }, callback: () => draft.keep(toKeep) });
     return () => {
       isMounted = false;
       unsubscribe();
     };
-  }, [draft, subscribe, getValues, setValue, control]);
+  }, [draft, subscribe, getValues, setValue, control, circumstances]);
 
   const clear = useCallback(() => {
     draft.clear();

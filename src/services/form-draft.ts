@@ -53,3 +53,13 @@ export function changedValues(defaults: Fields, values: Fields): Fields {
     Object.entries(values).filter(([field, value]) => !sameValue(defaults[field], value)),
   );
 }
+
+/**
+ * What a draft holds: the changed fields, and with them `circumstances`. Those are fields that fill themselves in, such
+ * as the time and place. They belong to what was typed, so they are kept with it even if unchanged, and never alone.
+ */
+export function draftValues(defaults: Fields, values: Fields, circumstances: readonly string[]): Fields {
+  const changed = changedValues(defaults, values);
+  if (Object.keys(changed).every((field) => circumstances.includes(field))) return {};
+  return { ...changed, ...Object.fromEntries(circumstances.map((field) => [field, values[field]])) };
+}

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import { press, screen, setUpCircuit } from './render-app';
+import { press, screen, setUpCircuit, type } from './render-app';
 
 test('with location denied, a walk says so and its checklist still works', async () => {
   const circuit = setUpCircuit();
@@ -54,6 +54,24 @@ test('an empty incident report says what it lacks', async () => {
   await press('Save incident');
   for (const complaint of ['Tap the map where it happened.', 'Choose a type.', 'Choose a sector.'])
     expect(await screen.findByText(complaint)).toBeOnTheScreen();
+});
+
+test('an incident report that is taken up again a day later keeps its time, unless it is discarded', async () => {
+  const circuit = setUpCircuit();
+  const shownDay = () => screen.getByRole('button', { name: /^Date:/ }).props.accessibilityLabel;
+  await circuit.openAs('viewer', circuit.paths.incidents);
+  await press('Log incident');
+  await type('What happened (optional)', 'Spin into the tyres');
+  const begun = shownDay();
+  expect(begun).toMatch(/\d{4}/);
+  await press('Back');
+
+  jest.setSystemTime(Date.now() + 24 * 60 * 60_000);
+  await press('Log incident');
+  expect(await screen.findByDisplayValue('Spin into the tyres')).toBeOnTheScreen();
+  expect(shownDay()).toBe(begun);
+  await press('Discard them');
+  expect(shownDay()).not.toBe(begun);
 });
 
 async function pickDay(field: RegExp, day: string) {

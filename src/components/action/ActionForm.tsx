@@ -8,6 +8,7 @@ import {
   ChipsField,
   ChoiceField,
   choicesFrom,
+  DraftNotice,
   FormMessage,
   Page,
   SwitchField,
@@ -77,6 +78,7 @@ export function ActionForm({
         </>
       }
     >
+      <DraftNotice draft={draft} form={form} />
       <TextField control={control} name="title" label="Title" />
       <TextField control={control} name="description" label="Description (optional)" multiline />
       {canAssign && (

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useController, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { PositionPicker } from '@/components/map/PositionPicker';
-import { FormMessage, Notice, Page } from '@/components/ui';
+import { DraftNotice, FormMessage, Page } from '@/components/ui';
 import type { DraftControls } from '@/hooks/use-form-draft';
 import { WIDE_WINDOW } from '@/theme/tokens';
 import type { AssetValues } from './asset-values';
@@ -53,11 +53,6 @@ export function AssetFormPage({ title, back, form, draft, assetId, buttons }: As
     if (suggested && suggested.id !== sectorId && !sectorIsPicked.current) setSector(suggested.id);
   }
 
-  function startAgain(): void {
-    form.reset();
-    draft.clear();
-  }
-
   const picker = (
     <PositionPicker
       value={field.value}
@@ -68,12 +63,7 @@ export function AssetFormPage({ title, back, form, draft, assetId, buttons }: As
       fill={wide}
     />
   );
-  const restored = draft.restored && (
-    <Notice
-      message="Your unsaved changes from earlier are back."
-      action={{ label: 'Discard them', onPress: startAgain }}
-    />
-  );
+  const restored = <DraftNotice draft={draft} form={form} />;
   const fields = (
     <AssetFields
       form={form}

@@ -12,6 +12,7 @@ import { severityEffect } from './severity';
 
 /** Enough to stop a second report of one fault, without pushing the form out of sight. */
 const UNRESOLVED_SHOWN = 3;
+const CIRCUMSTANCES = ['position'] as const;
 
 interface FindingSheetProps {
   onClose: () => void;
@@ -37,6 +38,7 @@ export function FindingSheet({ onClose, assetId, walkId, incidentId, itemCode }:
       subtitle={asset && dotted(asset.code, ASSET_TYPE_LABELS[asset.type])}
       form={form}
       draftKey={`finding:${assetId ?? walkId ?? incidentId}:${itemCode ?? ''}`}
+      circumstances={CIRCUMSTANCES}
       saveLabel="Save finding"
       onClose={onClose}
       onSave={async ({ position, ...fields }) => {

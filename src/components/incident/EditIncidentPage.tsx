@@ -1,7 +1,7 @@
 import { changedFields, type Incident } from '@racetrack/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { AppButton, FormMessage, Page, showToast } from '@/components/ui';
+import { AppButton, DraftNotice, FormMessage, Page, showToast } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -39,6 +39,7 @@ export function EditIncidentPage({ incident }: { incident: Incident }) {
         </>
       }
     >
+      <DraftNotice draft={draft} form={form} />
       <IncidentFields form={form} />
     </Page>
   );

@@ -2,7 +2,7 @@ import { counted, INCIDENT_TYPE_LABELS, type Incident } from '@racetrack/domain'
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { AppButton, FormMessage, Page, showToast, SwitchField } from '@/components/ui';
+import { AppButton, DraftNotice, FormMessage, Page, showToast, SwitchField } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useRecordsView } from '@/hooks/use-records';
@@ -12,13 +12,15 @@ import { toastFailure } from '@/hooks/use-task';
 import { readIncident, valuesOfNew } from './incident-values';
 import { IncidentFields } from './IncidentFields';
 
+const CIRCUMSTANCES = ['day', 'time'] as const;
+
 export function NewIncidentPage() {
   const { circuit, paths } = useCircuit();
   const records = useRecordsView();
   const submit = useSubmit();
   const [defaultValues] = useState(() => valuesOfNew(Date.now(), circuit.timeZone));
   const form = useForm({ defaultValues });
-  const draft = useFormDraft('incident/new', form);
+  const draft = useFormDraft('incident/new', form, CIRCUMSTANCES);
   const damaged = useWatch({ control: form.control, name: 'damagedAssetIds' }).length;
 
   async function createActions({ id, type, description, damagedAssetIds }: Incident): Promise<void> {
@@ -57,6 +59,7 @@ export function NewIncidentPage() {
         </>
       }
     >
+      <DraftNotice draft={draft} form={form} />
       <IncidentFields form={form} />
       {damaged > 0 && (
         <SwitchField

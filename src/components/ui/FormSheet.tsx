@@ -12,6 +12,8 @@ interface FormSheetProps<Values extends FieldValues, Parsed extends FieldValues>
   form: UseFormReturn<Values, unknown, Parsed>;
   /** Names the copy of the half-filled form that outlives a restart. */
   draftKey: string;
+  /** Fields that fill themselves in, and are kept only with what was entered. A constant. */
+  circumstances?: readonly (keyof Values & string)[];
   saveLabel: string;
   onSave: (values: Parsed) => Promise<unknown>;
   onClose: () => void;
@@ -22,8 +24,8 @@ interface FormSheetProps<Values extends FieldValues, Parsed extends FieldValues>
 export function FormSheet<Values extends FieldValues, Parsed extends FieldValues>(
   props: FormSheetProps<Values, Parsed>,
 ) {
-  const { title, subtitle, form, draftKey, saveLabel, onSave, onClose, children } = props;
-  const draft = useFormDraft(draftKey, form);
+  const { title, subtitle, form, draftKey, circumstances, saveLabel, onSave, onClose, children } = props;
+  const draft = useFormDraft(draftKey, form, circumstances);
   const { dirtyFields } = useFormState({ control: form.control });
 
   function close(): void {

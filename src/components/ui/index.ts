@@ -4,6 +4,7 @@ export { AppButton } from './AppButton';
 export { AppText } from './AppText';
 export { ButtonRow } from './ButtonRow';
 export { Chip, ChipRow } from './Chip';
+export { DraftNotice } from './DraftNotice';
 export { choicesFrom, type Choice } from './choices';
 export { Facts } from './Facts';
 export { CalendarBox } from './fields/CalendarBox';
