@@ -36,10 +36,7 @@ export function AssetList(props: AssetListProps) {
   const { assets, register, question, near, past, role = 'button', chosenIds, onScrolled } = props;
   const { timeZone } = useCircuit().circuit;
   const list = useRef<LongListHandle>(null);
-  const scrolledTo = useRef(0);
-  useEffect(() => {
-    if (scrolledTo.current > 0) list.current?.scrollToTop();
-  }, [question]);
+  useEffect(() => list.current?.scrollToTop(), [question]);
 
   function lastCheckOf({ lastCheckedAt: at }: Asset): string {
     if (!at) return past ? 'not yet checked' : 'never checked';
@@ -70,10 +67,7 @@ export function AssetList(props: AssetListProps) {
       )}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.empty}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        scrolledTo.current = contentOffset.y;
-        onScrolled?.(contentOffset.y);
-      }}
+      onScroll={({ nativeEvent }) => onScrolled?.(nativeEvent.contentOffset.y)}
       contentContainerStyle={{ paddingHorizontal: props.inset }}
     />
   );
