@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
@@ -148,6 +149,18 @@ describe('corrections', () => {
     report('high');
     admin('condition.correct', { entryIds: [mistake.id] });
     expect(asset().condition).toBe('poor');
+  });
+
+  test('an undo queued offline takes back what applied, though other entries were superseded or never made', () => {
+    const { admin, assetId, addAsset, records } = testCircuit();
+    const assetIds = [assetId, addAsset('TW-2').id];
+    admin('condition.set', { assetId, condition: 'failed' });
+    admin('condition.set', { assetId: assetIds[1], condition: 'poor' }, { minutesAgo: 300 });
+    admin('asset.bulk', { assetIds, change: { kind: 'condition', condition: 'good' } }, { minutesAgo: 60 });
+    const made = records.all('conditionEntry').slice(-2);
+    const { refused } = admin('condition.correct', { entryIds: [...made.map(({ id }) => id), randomUUID()] });
+    expect(refused.map(({ code }) => code)).toEqual(['cannot_correct', 'not_found']);
+    expect(assetIds.map((id) => records.get('asset', id).condition)).toEqual(['failed', 'poor']);
   });
 
   test('a bulk change is undone by correcting its entries', () => {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idField, idsField, longTextField } from '../fields';
 import type { ConditionEntry } from '../records/types';
-import { Refusal } from '../refusal';
+import { Refusal, type RefusalCode } from '../refusal';
 import { correctionBar, standingsOver } from '../standing';
 import { CONDITIONS } from '../vocabulary';
 import { checkNotArchived, observeCondition, undoEntry } from './asset-writes';
@@ -48,13 +48,35 @@ function correctEntry(work: Work, entryId: string, note?: string): ConditionEntr
   return undoEntry(work, work.require('asset', mistake.assetId), mistake, standing, note);
 }
 
+export interface CorrectionAnswer {
+  items: ConditionEntry[];
+  refused: { entryId: string; code: RefusalCode; message: string }[];
+}
+
+/**
+ * An undo queued offline may name an entry that the server superseded or never made. That must not leave the rest
+ * of a mistaken bulk change in force, so the write is refused only where nothing could be undone.
+ */
 export const correctEntries = defineCommand({
-  summary: 'Undo mistaken condition entries, each by a further entry that names it',
+  summary:
+    'Undo mistaken condition entries, each by a further entry that names it. The answer lists any that could not be',
   route: 'POST /circuits/:circuitId/corrections',
   creates: true,
   audience: 'inspector',
   input: z.object({ entryIds: idsField.min(1, 'Name at least one entry.'), note: longTextField.optional() }),
-  run: (work, { entryIds, note }) => ({
-    items: Array.from(new Set(entryIds), (id) => correctEntry(work, id, note)),
-  }),
+  run(work, { entryIds, note }): CorrectionAnswer {
+    const answer: CorrectionAnswer = { items: [], refused: [] };
+    let firstRefusal: Refusal | undefined;
+    for (const entryId of new Set(entryIds)) {
+      try {
+        answer.items.push(correctEntry(work, entryId, note));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        firstRefusal ??= error;
+        answer.refused.push({ entryId, code: error.code, message: error.message });
+      }
+    }
+    if (answer.items.length === 0) throw firstRefusal;
+    return answer;
+  },
 });

@@ -81,7 +81,10 @@ const COMMAND_ANSWERS: { [Name in CommandName]: z.ZodType<AnswerOf<Name>> } = {
   }),
   'condition.set': schemas.conditionEntry,
   'condition.check': schemas.conditionEntry,
-  'condition.correct': listOf(schemas.conditionEntry),
+  'condition.correct': z.object({
+    items: z.array(schemas.conditionEntry),
+    refused: z.array(z.object({ entryId: uuid, code: refusalCode, message: text })),
+  }),
   'finding.report': schemas.finding,
   'finding.update': schemas.finding,
   'action.create': schemas.action,
