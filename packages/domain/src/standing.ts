@@ -3,7 +3,7 @@ import { CONDITION_RANK, type Condition } from './vocabulary';
 
 /** How condition entries add up to an asset's condition. */
 
-type Observation = Pick<ConditionEntry, 'id' | 'to' | 'found' | 'cause' | 'observedAt'>;
+type Observation = Pick<ConditionEntry, 'id' | 'from' | 'to' | 'found' | 'cause' | 'observedAt'>;
 
 export function isWorse(condition: Condition, than: Condition): boolean {
   return CONDITION_RANK[condition] > CONDITION_RANK[than];
@@ -36,6 +36,11 @@ export function isSuperseded(
   return to !== null && isWorse(standing.condition, to) && observedAt < (standing.conditionObservedAt ?? '');
 }
 
+/** These stay reports of damage when an earlier mistake is undone, and the asset turns out to have been worse. */
+function onlyWorsens({ cause, from, to }: Observation): boolean {
+  return cause === 'finding' || (cause === 'import' && from !== null && to !== null && isWorse(to, from));
+}
+
 export function standingAfter(standing: Standing, entry: Observation): Standing {
   const { condition, conditionSince, conditionObservedAt, conditionEntryId } = standing;
   // A spreadsheet says nothing of when somebody last looked.
@@ -44,7 +49,7 @@ export function standingAfter(standing: Standing, entry: Observation): Standing 
   if (entry.to === null || isSuperseded(standing, entry)) {
     return { condition, conditionSince, conditionObservedAt, conditionEntryId, lastCheckedAt };
   }
-  const next = entry.cause === 'finding' ? worseOf(condition, entry.found ?? entry.to) : entry.to;
+  const next = onlyWorsens(entry) ? worseOf(condition, entry.found ?? entry.to) : entry.to;
   return {
     condition: next,
     conditionSince: next === condition ? conditionSince : entry.observedAt,

@@ -153,6 +153,18 @@ describe('known codes', () => {
     ]);
   });
 
+  test('an old file that worsened a mistaken good does not improve the failure behind it', async () => {
+    const circuit = await newCircuit();
+    await circuit.importRegister(lines('code,type,sector,condition', 'TW-1,tyre_wall,T1,failed'));
+    const { id } = await circuit.asset('TW-1');
+    const mistake = await circuit.admin.post(`${circuit.path}/assets/${id}/conditions`, {
+      condition: 'good',
+    });
+    await circuit.importRegister(lines('code,condition', 'TW-1,monitor'));
+    await circuit.admin.post(`${circuit.path}/corrections`, { entryIds: [mistake.id] });
+    expect((await circuit.asset('TW-1')).condition).toBe('failed');
+  });
+
   test('damage found after the preview is not cleared by its tick', async () => {
     const circuit = await withFailedWall();
     const file = lines('code,type,sector,condition', 'TW-007,,,good', 'TW-8,tyre_wall,T1,good');
