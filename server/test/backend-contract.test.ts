@@ -221,8 +221,9 @@ describe.each(Object.keys(HOSTS))("the app's backend, on %s", (name) => {
       role: 'viewer',
     });
     await run('walk.publish', { walkId });
-    expect(await live.take(1)).toMatchObject([
+    expect(await live.take(2)).toMatchObject([
       { entity: 'walk', change: { status: 'published' }, seq: cursor + 2 },
+      { entity: 'sectorCheck', change: { walkId, results: {} }, seq: cursor + 3 },
     ]);
   });
 
