@@ -12,7 +12,7 @@ export const outlineRoute: Route = memberRoute({
   async handle(call) {
     const { readShapes } = await import('../lib/files/read-outline');
     const { lengthM } = requireRecord(call.records, 'circuit', call.circuitId);
-    const outline = chooseOutline(readShapes(call.bytes), lengthM);
+    const outline = chooseOutline(await readShapes(call.bytes), lengthM);
     return (await write(call, runs('circuit.update', commands['circuit.update'], { outline }))).answer;
   },
 });

@@ -126,6 +126,28 @@ test.each(['Südkehre', 'Überholt', 'Łuk 3', '5 → 6', '£5', 'Râpe à côt�
   },
 );
 
+test.each([
+  ['utf-8', 'Südkehre'],
+  ['utf-8', 'Kerb – 5 m'],
+  ['windows-1252', 'Curva del Niño'],
+  ['windows-1252', 'it’s £5'],
+])('%s with no BOM and one foreign word among English ones reads exactly: %s', async (encoding, notes) => {
+  const english = Array.from(
+    { length: 20 },
+    (_, row) => `B${row},fence,T1,The mesh is in good order and was checked`,
+  );
+  const file = iconv.encode(lines('code,type,sector,notes', `A,fence,T1,${notes}`, ...english), encoding);
+  const { creations, rejected } = await (await newCircuit()).importRegister(file);
+  expect([creations.items[0].notes, rejected]).toEqual([notes, []]);
+});
+
+test('a title that begins as a picture file does is still a title', async () => {
+  const file = lines('BMW Ring', 'code,type,sector,notes', 'A,fence,T1,Südkehre');
+  expect((await (await newCircuit()).importRegister(file)).creations.items).toMatchObject([
+    { notes: 'Südkehre' },
+  ]);
+});
+
 describe('a file that cannot be read', () => {
   const manyRows = `code,type,sector\n${'A,fence,T1\n'.repeat(LIMITS.registerRows + 1)}`;
   const bomb = () =>

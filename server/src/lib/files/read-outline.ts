@@ -105,8 +105,8 @@ function kmlIn(archive: Buffer): Buffer {
 }
 
 /** The lines and areas of a GeoJSON, GPX, KML or KMZ file, whichever the content is. */
-export function readShapes(bytes: Buffer): Shape[] {
-  const text = decodeText(isZip(bytes) ? kmlIn(bytes) : bytes, FORMATS).trim();
+export async function readShapes(bytes: Buffer): Promise<Shape[]> {
+  const text = (await decodeText(isZip(bytes) ? kmlIn(bytes) : bytes, FORMATS)).trim();
   if (/^[[{]/.test(text)) return shapesIn(fromJson(text));
   if (text.startsWith('<')) return shapesIn(fromXml(text));
   throw badFile(`This is not a ${FORMATS} file.`);

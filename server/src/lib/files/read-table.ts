@@ -18,5 +18,5 @@ export async function readTable<Column extends string>(
       'This is an old XLS workbook, or one with a password. Save it as XLSX or CSV, with no password.',
     );
   }
-  return readCsv(decodeText(bytes, 'CSV or XLSX'), shape);
+  return readCsv(await decodeText(bytes, 'CSV or XLSX'), shape);
 }
