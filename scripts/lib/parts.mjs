@@ -33,6 +33,7 @@ export const SERVER = {
       format: 'esm',
       platform: 'node',
       target: 'node20.19',
+      // zod and Kysely are devDependencies and so go into the bundle, where what is unused takes no memory.
       external: Object.keys(readJson('package.json').dependencies),
       logLevel: 'warning',
     });

@@ -38,6 +38,8 @@ function openFile(path: string): SqliteDatabase {
   file.pragma('fullfsync = ON');
   // In KiB. Records are read from memory, and the system caches the file anyway.
   file.pragma('cache_size = -2000');
+  // A statement of many rows keeps a journal of its own, which would otherwise be a file.
+  file.pragma('temp_store = MEMORY');
   // In pages of 4 KiB. A checkpoint costs two more syncs, and pages that change often are copied fewer times.
   file.pragma('wal_autocheckpoint = 4000');
   // An import swells the log. This gives the space back.
