@@ -44,7 +44,7 @@ export * from './typed-number';
 export * from './vocabulary';
 export { bulkChangeFields, type BulkChange } from './commands/bulk';
 export { REGISTER_COLUMNS, registerCsv } from './files/register-export';
-export { actionFields } from './commands/actions';
+export { actionFields, actionValues } from './commands/actions';
 export { assetFields } from './commands/assets';
 export { checkMediaSize, mediaContentPath, mediaStoragePath } from './commands/media';
 export { circuitFields } from './commands/circuits';

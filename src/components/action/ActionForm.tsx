@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { actionFields, PRIORITY_LABELS } from '@racetrack/domain';
+import { actionFields, actionValues, PRIORITY_LABELS } from '@racetrack/domain';
 import { useForm } from 'react-hook-form';
 import type * as z from 'zod';
 import {
@@ -46,17 +46,9 @@ export function ActionForm({
 }: ActionFormProps) {
   const { paths } = useCircuit();
   const records = useRecordsView();
-  const {
-    title,
-    description = '',
-    assigneeId = null,
-    priority = 'normal',
-    dueOn = null,
-    evidenceRequired = false,
-  } = initial;
   const form = useForm({
     resolver: zodResolver(actionFields),
-    defaultValues: { title, description, assigneeId, priority, dueOn, evidenceRequired },
+    defaultValues: actionValues(initial),
   });
   const { control } = form;
   const draft = useFormDraft(draftKey, form);

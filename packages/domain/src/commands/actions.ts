@@ -73,7 +73,8 @@ function checkAssignee(work: Work, assigneeId: string | null | undefined): void 
     throw fieldRefusal('assigneeId', 'Choose a member who has signed in and is not a Viewer.');
 }
 
-export function addAction(work: Work, input: NewAction): Action {
+/** An action's own fields, with what a new one gets for those left out. */
+export function actionValues(given: z.output<typeof actionFields>) {
   const {
     title,
     description = '',
@@ -81,19 +82,17 @@ export function addAction(work: Work, input: NewAction): Action {
     priority = 'normal',
     dueOn = null,
     evidenceRequired = false,
-    startM = null,
-    endM = null,
-  } = input;
-  checkAssignee(work, assigneeId);
+  } = given;
+  return { title, description, assigneeId, priority, dueOn, evidenceRequired };
+}
+
+export function addAction(work: Work, input: NewAction): Action {
+  const { startM = null, endM = null } = input;
+  checkAssignee(work, input.assigneeId);
   return work.insert('action', {
     ...work.identify('action', input.id),
-    title,
-    description,
+    ...actionValues(input),
     ...sourceOf(work, input),
-    assigneeId,
-    priority,
-    dueOn,
-    evidenceRequired,
     evidenceMediaIds: [],
     status: 'open',
     declineReason: null,
