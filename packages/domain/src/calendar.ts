@@ -6,21 +6,39 @@ const ZONE_STEP_MS = 15 * 60_000;
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
+/** Hermes takes only the names that its phone lists, and a phone may list a renamed zone by either name. */
+const RENAMED_ZONES = [
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['America/Argentina/Buenos_Aires', 'America/Buenos_Aires'],
+  ['America/Argentina/Cordoba', 'America/Cordoba'],
+  ['America/Argentina/Mendoza', 'America/Mendoza'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Kentucky/Louisville', 'America/Louisville'],
+  ['Etc/UTC', 'UTC'],
+];
+
+function newClock(timeZone: string): Intl.DateTimeFormat {
+  const two = '2-digit';
+  const digits = { year: 'numeric', month: two, day: two, hour: two, minute: two, hourCycle: 'h23' } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...digits, timeZone });
+  } catch (error) {
+    const otherName = RENAMED_ZONES.find((names) => names.includes(timeZone))?.find(
+      (name) => name !== timeZone,
+    );
+    if (!otherName) throw error;
+    return new Intl.DateTimeFormat('en-US', { ...digits, timeZone: otherName });
+  }
+}
+
 function clockOf(timeZone: string): Intl.DateTimeFormat {
   let clock = clocks.get(timeZone.toLowerCase());
-  if (!clock) {
-    const two = '2-digit';
-    clock = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: two,
-      day: two,
-      hour: two,
-      minute: two,
-      hourCycle: 'h23',
-    });
-    clocks.set(timeZone.toLowerCase(), clock);
-  }
+  if (!clock) clocks.set(timeZone.toLowerCase(), (clock = newClock(timeZone)));
   return clock;
 }
 
@@ -35,7 +53,11 @@ export function isTimeZone(name: string): boolean {
 /** What a calendar and a clock in that zone showed at that instant. `time` is `HH:mm`. */
 export function wallClock(at: Timestamp | number, timeZone: string): { day: CalendarDay; time: string } {
   const [month, day, year = '', hour, minute] = clockOf(timeZone).format(new Date(at)).match(/\d+/g) ?? [];
-  return { day: `${year.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android counts hours from 1 to 24, whatever `hourCycle` says.
+  return {
+    day: `${year.padStart(4, '0')}-${month}-${day}`,
+    time: `${hour === '24' ? '00' : hour}:${minute}`,
+  };
 }
 
 export function dayInZone(at: Timestamp | number, timeZone: string): CalendarDay {
