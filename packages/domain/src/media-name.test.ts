@@ -9,6 +9,7 @@ test.each([
   ['audio', null, 'audio/mp4', 'audio-1b9d6bcd.m4a'],
   ['file', 'Prüfbericht Südkehre.pdf', 'application/pdf', 'Prüfbericht Südkehre.pdf'],
   ['file', '../../100% #1\r\n.pdf', 'application/pdf', '_.._100_ _1__.pdf'],
+  ['file', 'Survey [2] m^2.pdf', 'application/pdf', 'Survey _2_ m_2.pdf'],
   ['file', '..', 'application/octet-stream', 'file-1b9d6bcd.bin'],
 ] as const)('a %s called %j', (kind, name, mime, expected) => {
   expect(mediaFileName({ id, kind, name, mime })).toBe(expected);

@@ -20,7 +20,8 @@ export function mediaFileName({
   const given = Array.from(name ?? '')
     .slice(-60)
     .join('')
-    .replace(/[\p{C}/\\:*?"<>|#%]/gu, '_')
+    // Android's file URLs also refuse brackets and carets, which expo-file-system leaves unescaped.
+    .replace(/[\p{C}/\\:*?"<>|#%[\]^]/gu, '_')
     .replace(/^[.\s]+/, '');
   if (given) return given;
   const [type = ''] = mime.split(';');
