@@ -37,6 +37,9 @@ export async function exchange(url: string, request: RouteRequest): Promise<Axio
       params: request.query,
       data: bodyOf(request),
       headers: { ...(request.file && { 'Content-Type': 'application/octet-stream' }), ...request.headers },
+      // A phone would store the media cookie, which holds the token, outside its keychain. A browser still takes
+      // cookies from its own origin.
+      withCredentials: false,
       signal: stall.signal,
       validateStatus: null,
       onDownloadProgress: restartTimer,
