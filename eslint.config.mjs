@@ -149,6 +149,11 @@ export default defineConfig(
             },
             { name: 'react-native', importNames: ['Alert'], message: 'This does nothing in a browser.' },
             {
+              name: 'react-native',
+              importNames: ['Modal'],
+              message: 'iOS loses overlapping modals. Use ModalLayer.',
+            },
+            {
               name: '@racetrack/domain/files',
               allowTypeImports: true,
               message: 'Files are read on the server.',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- The one modal, which waits its turn.
 import { Modal } from 'react-native';
 import { ThemeScope } from './ThemeScope';
+import { useTurnToPresent } from './use-turn-to-present';
 
 export interface ModalLayerProps {
   /** What a screen reader calls it. */
@@ -14,6 +16,7 @@ export interface ModalLayerProps {
 export function BareModal({ label, onRequestClose, children }: ModalLayerProps) {
   return (
     <Modal
+      visible={useTurnToPresent()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

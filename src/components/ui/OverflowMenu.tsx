@@ -1,14 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useTask } from '@/hooks/use-task';
 import { GlyphButton } from './GlyphButton';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
-
-/** iOS drops a modal that is presented while another is being dismissed. */
-const AFTER_CLOSING_MS = Platform.OS === 'ios' ? 200 : 0;
+import { DISMISSAL_MS } from './use-turn-to-present';
 
 export interface MenuItem {
   label: string;
@@ -47,7 +45,8 @@ export function OverflowMenu({ title, label = 'More', items }: OverflowMenuProps
                 right={null}
                 onPress={() => {
                   setOpen(false);
-                  setTimeout(() => choose.run(item), AFTER_CLOSING_MS);
+                  // An item may open one of the system's sheets, which does not wait its turn.
+                  setTimeout(() => choose.run(item), DISMISSAL_MS);
                 }}
               />
             ))}
