@@ -105,8 +105,12 @@ export class Outbox {
     if (confirmed.length > 0) await this.queue.remove(confirmed.map(({ key }) => key));
   }
 
-  /** The sender also repairs what a failed change left in storage. */
+  /**
+   * The sender takes its lock while the change is being stored, and its turn at the queue after it.
+   * It also repairs what a failed change left in storage.
+   */
   private async thenSend(change: Promise<unknown>): Promise<void> {
-    await change.finally(() => void this.sender.wake());
+    void this.sender.wake();
+    await change;
   }
 }

@@ -65,14 +65,17 @@ export class Sender {
   }
 
   private async drain(): Promise<void> {
+    const { writes: beforeLock } = this.queue;
     await this.queue.load();
     // Also first, because with no signal the loop below never ends in a repair.
     await this.queue.repair().catch(() => {});
-    while (!this.context.signal.aborted) {
+    for (let isFirst = true; !this.context.signal.aborted; isFirst = false) {
       const write = this.sendable().find((candidate) => this.dueAt(candidate) <= Date.now());
       if (!write) return this.queue.repair();
-      // Another tab may have sent, fixed or discarded it.
-      if (await this.queue.reread(write.key)) continue;
+      // Another tab may have sent, fixed or discarded it, unless it was stored or read just now, under this lock.
+      // Reading such a write again would keep it waiting until the screen has drawn the save.
+      const isFresh = isFirst && !beforeLock.includes(write);
+      if (!isFresh && (await this.queue.reread(write.key))) continue;
       const state = await this.deliver(write);
       await this.queue.mark(write.key, state);
       this.onAnswer(write.circuitId, state);
