@@ -45,8 +45,14 @@ interface Reader {
 
 const MOST_SMALL_CHUNKS = 24;
 const MOST_STALE_ROWS = 1_000;
-/** Lets the first screen draw before a long history competes with it. */
-const HISTORY_DELAY_MS = 200;
+const PAUSES_BEFORE_HISTORY = 12;
+const PAUSE_MS = 16;
+
+/** A busy thread runs timers late, so many short pauses outlast the drawing of a screen on a slow device too. */
+async function letFirstScreenDraw(): Promise<void> {
+  for (let pause = 0; pause < PAUSES_BEFORE_HISTORY; pause++)
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+}
 
 export function sameSource(
   a: Pick<Position, 'epoch' | 'role'>,
@@ -83,7 +89,7 @@ export class Archive {
       if (isShort) reader.onHistory(await this.readChunks(history));
       reader.onCurrent(position, updates);
       if (isShort) return;
-      await new Promise((resolve) => setTimeout(resolve, HISTORY_DELAY_MS));
+      await letFirstScreenDraw();
       for (const chunk of history) reader.onHistory(await this.readChunks([chunk]));
     });
   }
