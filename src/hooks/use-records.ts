@@ -1,4 +1,11 @@
-import type { Entity, RecordOf, Records, Related, Relation } from '@racetrack/domain';
+import {
+  countInUse,
+  type Entity,
+  type RecordOf,
+  type Records,
+  type Related,
+  type Relation,
+} from '@racetrack/domain';
 import { useStore } from 'zustand';
 import type { CircuitSnapshot } from '@/services/replica/circuit-data';
 import { useCircuit } from './use-circuit';
@@ -26,6 +33,11 @@ export function useRelated<R extends Relation>(
   key: string | null | undefined,
 ): readonly Related<R>[] {
   return useSnapshot(({ records }) => (key ? records.related(relation, key) : NONE));
+}
+
+/** Unlike a count of `useRecords`, this redraws nothing when an asset only changes. */
+export function useAssetsInUse(): number {
+  return useSnapshot(({ records }) => countInUse(records.all('asset')));
 }
 
 /** All of the circuit's records, as a new object at each change. */

@@ -5,12 +5,11 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { AppText, Glyph, Page, Tappable } from '@/components/ui';
 import { useCircuit } from '@/hooks/use-circuit';
-import { useRecords } from '@/hooks/use-records';
+import { useAssetsInUse } from '@/hooks/use-records';
 import { dotted, showMetres } from '@/utils/format';
 import { CircuitMenu } from './CircuitMenu';
 
@@ -55,8 +54,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function CircuitTabs() {
   const { circuit } = useCircuit();
-  const assets = useRecords('asset');
-  const inUse = useMemo(() => assets.filter(({ archivedAt }) => !archivedAt).length, [assets]);
+  const inUse = useAssetsInUse();
   return (
     <Page
       wide

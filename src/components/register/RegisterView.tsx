@@ -1,5 +1,6 @@
 import {
   countConditions,
+  countInUse,
   listAssets,
   mayManage,
   prepareSearch,
@@ -10,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AssetMap } from '@/components/map/AssetMap';
 import { GlyphButton, PageBody, SearchBox } from '@/components/ui';
@@ -48,6 +49,11 @@ interface RegisterViewProps {
   pastDay: CalendarDay | null;
 }
 
+/** Placing pins takes longer with every asset, so the list is painted first, and a further key interrupts the map. */
+function TrailingMap({ assets }: { assets: readonly Asset[] }) {
+  return <AssetMap assets={useDeferredValue(assets)} style={FILL} />;
+}
+
 export const RegisterView = memo(function RegisterView(props: RegisterViewProps) {
   const { register, filter, onFilter, today, pastDay } = props;
   const { circuit, actor, paths } = useCircuit();
@@ -68,11 +74,8 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
   const counts = useMemo(() => countConditions(register, query), [register, query]);
   const unplaced = useMemo(() => assets.filter(({ lat }) => lat === null).length, [assets]);
   const { archived = false } = query;
-  const total = useMemo(
-    () => register.assets.filter(({ archivedAt }) => (archivedAt !== null) === archived).length,
-    [register, archived],
-  );
-  const map = useMemo(() => <AssetMap assets={assets} style={FILL} />, [assets]);
+  const inUse = countInUse(register.assets);
+  const total = archived ? register.assets.length - inUse : inUse;
   const openAsset = useCallback(({ id }: Asset) => router.push(paths.asset(id)), [paths]);
   const phrases = filterPhrases(filter, (id) => sectors.find((sector) => sector.id === id)?.name);
   const isNarrowed = phrases.length > 0 || filter.q.trim() !== '';
@@ -173,7 +176,7 @@ export const RegisterView = memo(function RegisterView(props: RegisterViewProps)
       {pastDay && <PastDayBanner day={pastDay} onLeave={() => onFilter({ asOf: null })} />}
       <MapAndList
         room={room}
-        map={map}
+        map={<TrailingMap assets={assets} />}
         controls={controls}
         list={list}
         foot={mayChange && <BulkBar selection={selection} register={register} />}

@@ -25,6 +25,11 @@ const countOpenActions = cachedBy((actions: readonly Action[]) => {
   return counts;
 });
 
+/** How many are not archived. */
+export const countInUse = cachedBy(
+  (assets: readonly Asset[]) => assets.filter(({ archivedAt }) => archivedAt === null).length,
+);
+
 const assemble = cachedByLatest(
   (assets: readonly Asset[], actions: readonly Action[], places: Places): AssetRegister => ({
     assets,
