@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { openBackend, renameAccount, restoreSession, signInWithCode, signOut } from '@/services/session';
@@ -7,7 +8,11 @@ const actions = {
   requestCode: (email: string) => openBackend.requestCode(email),
   verifyCode: signInWithCode,
   rename: renameAccount,
-  signOut,
+  async signOut(): Promise<void> {
+    await signOut();
+    // Photos that were looked at lie in the image library's own cache.
+    await Image.clearDiskCache();
+  },
 };
 
 export function useSession(): SessionState & typeof actions {
