@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { sql } from 'kysely';
 import { openDatabase, renewEpoch, SQLITE_FILE, type DatabasePlace } from '../../db/database';
 import { TABLES, type Database } from '../../db/tables';
 import { syncFolder } from '../disk';
@@ -97,6 +98,8 @@ export async function restore(
 
       await moveFiles(names, folder, dataDir);
       await renewEpoch(backup);
+      // In KiB. With the server's small cache, each row would write out an index page and read another back.
+      if (!onPostgres) await sql`pragma cache_size = -64000`.execute(db);
       await db.transaction().execute(async (trx) => {
         if (!replacedDataAt && (await holdsData(trx))) throw refuseToOverwrite();
         await emptyTables(TABLES, { trx, onPostgres });
