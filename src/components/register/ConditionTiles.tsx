@@ -54,7 +54,12 @@ export function ConditionTiles({ counts, chosen, onChange }: ConditionTilesProps
                 {groupDigits(count)}
               </AppText>
             </View>
-            <AppText variant="caption" tone={isOn ? 'ink' : 'soft'} maxFontSizeMultiplier={1.15}>
+            <AppText
+              variant="caption"
+              tone={isOn ? 'ink' : 'soft'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
               {CONDITION_LABELS[condition]}
             </AppText>
           </Tappable>

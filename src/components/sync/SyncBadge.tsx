@@ -19,7 +19,8 @@ export function SyncBadge() {
   );
   return (
     <Tappable aria-label={label} className="justify-center px-1" onPress={() => router.push(path)}>
-      <Pill label={label} tone={refused > 0 ? 'failed' : online ? 'info' : 'monitor'} />
+      {/* On two lines, which leaves a small phone room for the circuit's name. */}
+      <Pill label={label.replace(' · ', '\n')} tone={refused > 0 ? 'failed' : online ? 'info' : 'monitor'} />
     </Tappable>
   );
 }

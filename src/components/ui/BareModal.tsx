@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- The one modal, which waits its turn.
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
+import { createLayerStack } from './layer-stack';
 import { ThemeScope } from './ThemeScope';
+
+const useIsUppermost = createLayerStack();
 import { useTurnToPresent } from './use-turn-to-present';
 
 export interface ModalLayerProps {
@@ -14,6 +17,7 @@ export interface ModalLayerProps {
 
 /** Covers the window while it is mounted. Unlike a portal, it keeps its parent's React context and holds the focus. */
 export function BareModal({ label, onRequestClose, children }: ModalLayerProps) {
+  const isCovered = !useIsUppermost();
   return (
     <Modal
       visible={useTurnToPresent()}
@@ -22,6 +26,8 @@ export function BareModal({ label, onRequestClose, children }: ModalLayerProps) 
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // In a browser a covered modal loses its role, yet stays in a screen reader's reach.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
       <ThemeScope>{children}</ThemeScope>

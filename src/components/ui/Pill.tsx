@@ -22,7 +22,7 @@ export function Pill({ label, tone = 'neutral', icon, mark }: PillProps) {
       style={{ backgroundColor: usePalette()[ground] }}
     >
       {icon ? <Glyph icon={icon} tone={ink} size={14} /> : mark}
-      <AppText variant="tag" tone={ink} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+      <AppText variant="tag" tone={ink} maxFontSizeMultiplier={1.5} className="text-center">
         {label}
       </AppText>
     </View>

@@ -79,7 +79,7 @@ export function Sheet({ title, subtitle, onClose, children, aside, footer, dirty
           >
             <BottomSheetView>
               <View style={{ maxHeight, height: fill ? maxHeight : undefined, paddingBottom: insets.bottom }}>
-                <View className="flex-row items-center gap-1 pb-1 pl-4 pr-1">
+                <View className={`flex-row items-center gap-1 pl-4 pr-1 ${subtitle ? 'pb-3' : 'pb-1'}`}>
                   <View className="flex-1">
                     <AppText
                       role="heading"

@@ -40,7 +40,9 @@ export function BusyState({ label = 'Loading' }: { label?: string }) {
   return (
     <View className="grow items-center justify-center gap-3 p-8">
       <ActivityIndicator aria-label={label} size={32} />
-      <AppText tone="soft">{label}</AppText>
+      <AppText tone="soft" className="text-center">
+        {label}
+      </AppText>
     </View>
   );
 }
