@@ -39,12 +39,13 @@ async function tabTo(page: Page, target: Locator): Promise<void> {
 for (const palette of ['Night', 'Daylight']) {
   test(`every route passes axe and fits 360 px in ${palette}`, async ({ server, openAs }) => {
     test.slow();
-    const { admin, paths, failedAsset, repair, finding, walk, incident, survey } = await setUpSample(server);
+    const { admin, route, paths, failedAsset, repair, finding, walk, incident, survey } =
+      await setUpSample(server);
     const page = await openAs(admin, paths.asset(failedAsset.id), SMALL);
     await takePhoto(page);
-    await button(page, 'Photo').first().click();
-    await expect(page).toHaveURL(/\/media\//);
-    const photoPath = page.url();
+    const photoIds = async () => (await admin.send('GET', `${route}/assets/${failedAsset.id}`)).mediaIds;
+    await expect.poll(photoIds).toHaveLength(1);
+    const [photoId] = await photoIds();
     await page.goto('/account');
     await page.getByRole('switch', { name: 'Daylight' }).setChecked(palette === 'Daylight');
 
@@ -62,7 +63,7 @@ for (const palette of ['Night', 'Daylight']) {
       incident: paths.incident(incident.id),
       editIncident: paths.editIncident(incident.id),
       survey: paths.survey(survey.id),
-      media: photoPath,
+      media: paths.media(photoId),
     } satisfies Record<keyof typeof paths, string>;
     const otherScreens = ['/', '/account', '/circuit/new', WAITING_PATH];
     for (const path of [...otherScreens, ...Object.values(circuitScreens)]) {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { createLayerStack } from './layer-stack';
 import { ThemeScope } from './ThemeScope';
+import { useTurnToPresent } from './use-turn-to-present';
 
 const useIsUppermost = createLayerStack();
-import { useTurnToPresent } from './use-turn-to-present';
 
 export interface ModalLayerProps {
   /** What a screen reader calls it. */
