@@ -14,38 +14,32 @@ export function ScaleField<Values extends FieldValues>(props: FieldProps<Values>
   const { control, name, steps, ...frame } = props;
   const { field, fieldState } = useController({ control, name });
   const palette = usePalette();
-  // Large text wraps the tiles two by two, so that the worst step is never the largest target.
-  const halves = [steps.slice(0, steps.length / 2), steps.slice(steps.length / 2)];
   return (
     <FieldFrame {...frame} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={frame.label} className="flex-row flex-wrap gap-1.5">
-        {halves.map((half, place) => (
-          <View key={place} className="min-w-[48%] grow flex-row gap-1.5">
-            {half.map(({ value, label, mark, tone }) => {
-              const isChosen = value === field.value;
-              const { ink, ground } = TONES[tone];
-              return (
-                <Tappable
-                  key={value}
-                  role="radio"
-                  aria-label={label}
-                  aria-checked={isChosen}
-                  onPress={() => field.onChange(value)}
-                  className="min-w-[46%] grow items-center justify-center gap-1 rounded-field px-1"
-                  style={{
-                    minHeight: 64,
-                    borderWidth: isChosen ? 3 : 1,
-                    borderColor: palette[isChosen ? ink : 'edge'],
-                    backgroundColor: palette[isChosen ? ground : 'raised'],
-                  }}
-                >
-                  {mark}
-                  <AppText variant="label">{label}</AppText>
-                </Tappable>
-              );
-            })}
-          </View>
-        ))}
+        {steps.map(({ value, label, mark, tone }) => {
+          const isChosen = value === field.value;
+          const { ink, ground } = TONES[tone];
+          return (
+            <Tappable
+              key={value}
+              role="radio"
+              aria-label={label}
+              aria-checked={isChosen}
+              onPress={() => field.onChange(value)}
+              className="min-w-[23%] grow items-center justify-center gap-1 rounded-field px-1"
+              style={{
+                minHeight: 64,
+                borderWidth: isChosen ? 3 : 1,
+                borderColor: palette[isChosen ? ink : 'edge'],
+                backgroundColor: palette[isChosen ? ground : 'raised'],
+              }}
+            >
+              {mark}
+              <AppText variant="label">{label}</AppText>
+            </Tappable>
+          );
+        })}
       </View>
     </FieldFrame>
   );
