@@ -11,9 +11,8 @@ import {
 import { router } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { AssetMap } from '@/components/map/AssetMap';
 import { GlyphButton, PageBody, SearchBox } from '@/components/ui';
 import type { ChangeFilter } from '@/hooks/use-asset-filter';
 import { useCircuit } from '@/hooks/use-circuit';
@@ -34,9 +33,9 @@ import { NothingListed } from './NothingListed';
 import { PastDayBanner } from './PastDayBanner';
 import { PastDaySheet } from './PastDayField';
 import { SortButton } from './SortButton';
+import { TrailingMap } from './TrailingMap';
 import { useMapRoom } from './use-map-room';
 
-const FILL = { flex: 1 };
 /** In dp. A list scrolled this far is being read. */
 const READING_OFFSET = 24;
 const KEYBOARD_PAUSE_MS = 50;
@@ -47,11 +46,6 @@ interface RegisterViewProps {
   onFilter: ChangeFilter;
   today: CalendarDay;
   pastDay: CalendarDay | null;
-}
-
-/** Placing pins takes longer with every asset, so the list is painted first, and a further key interrupts the map. */
-function TrailingMap({ assets }: { assets: readonly Asset[] }) {
-  return <AssetMap assets={useDeferredValue(assets)} style={FILL} />;
 }
 
 export const RegisterView = memo(function RegisterView(props: RegisterViewProps) {
