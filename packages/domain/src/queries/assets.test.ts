@@ -61,12 +61,16 @@ describe('search', () => {
   add('AR-1', { notes: 'Behind tw-07, 50% worn' });
   const find = (q: string) => codesOf(selectAssets(records, { q }));
 
-  it.each(['tw 7', 'tw007', ' Tw_7 '])('finds TW-07 by "%s"', (q) => {
+  it.each(['tw 7', ' Tw_7 '])('finds TW-07 by "%s"', (q) => {
     expect(find(q)).toEqual(['TW-007', 'TW-07', 'ATW-07', 'TW-70']);
   });
 
+  it('takes a number with leading zeros as whole', () => {
+    expect(find('tw007')).toEqual(['TW-007', 'TW-07', 'ATW-07']);
+  });
+
   it('puts that very code first and notes last', () => {
-    expect(find('tw-07')).toEqual(['TW-07', 'TW-007', 'ATW-07', 'TW-70', 'AR-1']);
+    expect(find('tw-07')).toEqual(['TW-07', 'TW-007', 'ATW-07', 'AR-1']);
   });
 
   it('takes % and . literally, and spaces as no search', () => {
