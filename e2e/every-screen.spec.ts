@@ -75,6 +75,7 @@ for (const palette of ['Night', 'Daylight']) {
 
     await page.goto('/account');
     await button(page, 'Sign out').click();
+    await button(page.getByRole('dialog'), 'Sign out').click();
     await expect(page).toHaveURL(/sign-in/);
     await expectSound(page);
   });
